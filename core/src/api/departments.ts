@@ -1,0 +1,43 @@
+import * as z from 'zod';
+import type {Endpoints} from './endpoint';
+import {byId, id, line, page, searchQuery} from './fields';
+
+export const department = z.object({id, subCompanyId: id, name: line(1, 100)});
+export type Department = z.infer<typeof department>;
+
+export const newDepartment = department.omit({id: true});
+
+export const departmentApi = {
+  list: {
+    method: 'GET',
+    path: '/departments',
+    summary: 'Departments, by name',
+    callers: 'admin',
+    query: searchQuery.extend({subCompanyId: id.optional()}),
+    response: page(department),
+  },
+  create: {
+    method: 'POST',
+    path: '/departments',
+    summary: 'Add a department',
+    callers: 'admin',
+    body: newDepartment,
+    response: department,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/departments/:id',
+    summary: 'Rename a department',
+    callers: 'admin',
+    params: byId,
+    body: department.pick({name: true}).partial(),
+    response: department,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/departments/:id',
+    summary: 'Delete a department; its staff stay, without one',
+    callers: 'admin',
+    params: byId,
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,57 @@
+import * as z from 'zod';
+
+/** Every code that a failure can carry, with its HTTP status. The app translates by code. */
+export const ERROR_STATUS = {
+  invalid: 400,
+  invalid_phone: 400,
+  country_needed: 400,
+  unknown_reference: 400,
+  invalid_plate: 400,
+  not_an_image: 400,
+  not_a_table: 400,
+  no_name_column: 400,
+  unauthenticated: 401,
+  wrong_credentials: 401,
+  forbidden: 403,
+  wrong_setup_token: 403,
+  not_found: 404,
+  wrong_pairing_code: 404,
+  unknown_host: 404,
+  unknown_quick_reply: 404,
+  unknown_link: 404,
+  already_set_up: 409,
+  email_taken: 409,
+  email_needed: 409,
+  last_admin: 409,
+  has_staff: 409,
+  has_kiosks: 409,
+  mail_not_configured: 409,
+  id_taken: 409,
+  already_answered: 409,
+  visit_cancelled: 409,
+  cannot_escalate: 409,
+  link_expired: 410,
+  visit_too_old: 410,
+  too_large: 413,
+  too_many_rows: 413,
+  too_soon: 429,
+  too_many_attempts: 429,
+  host_limit: 429,
+  ticket_limit: 429,
+  internal: 500,
+  unavailable: 503,
+  disk_full: 507,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+export const failure = z.object({
+  error: z.object({
+    code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
+    message: z.string(),
+    /** The path of the request's field at fault, such as `admin.email`. */
+    field: z.string().optional(),
+  }),
+});
+
+export type Failure = z.infer<typeof failure>;

@@ -1,0 +1,70 @@
+import * as z from 'zod';
+import {LANGUAGES, type Translations} from '../text/languages';
+
+// Control characters, text-direction overrides and halves of surrogate pairs.
+const UNPRINTABLE = /[\0-\x1f\x7f-\x9f\u202a-\u202e\ud800-\udfff]/u;
+
+const tidy = (text: string): string => text.replace(/\s+/g, ' ').trim();
+
+/** Text kept exactly as typed, such as a Wi-Fi password. */
+export function verbatim(min: number, max: number): z.ZodString {
+  return printable(z.string().min(min).max(max));
+}
+
+/** One line of text, with its white space tidied before its length is checked. */
+export function line(min: number, max: number): z.ZodString {
+  return printable(z.string().overwrite(tidy).min(min).max(max));
+}
+
+function printable(text: z.ZodString): z.ZodString {
+  return text.refine((value) => !UNPRINTABLE.test(value), {
+    message: 'Must not contain control characters',
+    params: {problem: 'unprintable'},
+  });
+}
+
+/** `null` or an emptied form field clears the value. */
+export function clearable(
+  text: z.ZodType<string, string>,
+): z.ZodType<string | null, string | null> {
+  return z
+    .string()
+    .nullable()
+    .transform((value) => (value?.trim() ? value : null))
+    .pipe(text.nullable());
+}
+
+export const id = line(1, 64);
+export const byId = z.object({id});
+export const token = line(1, 200);
+export const language = z.enum(LANGUAGES);
+export const dateTime = z.iso.datetime({offset: true});
+export const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+export const email = z.string().trim().toLowerCase().max(254).check(z.email());
+export const newPassword = z.string().min(8).max(200);
+
+/** An address that `POST /images` gave out, relative to the server. */
+export const imageUrl = z.string().regex(/^\/images\/[A-Za-z0-9]{1,64}$/);
+
+/** A text in each language that has one. Empty translations are dropped. */
+export function translations(
+  max: number,
+): z.ZodType<Translations, Translations> {
+  return z
+    .partialRecord(language, line(0, max).optional())
+    .overwrite((texts) =>
+      Object.fromEntries(Object.entries(texts).filter(([, text]) => text)),
+    );
+}
+
+export const pageQuery = z.object({after: line(1, 1000).optional()});
+export const searchQuery = pageQuery.extend({q: line(0, 100).optional()});
+
+export interface Page<Item> {
+  items: Item[];
+  next: string | null;
+}
+
+export function page<Item>(item: z.ZodType<Item>): z.ZodType<Page<Item>> {
+  return z.object({items: z.array(item), next: z.string().nullable()});
+}

@@ -1,0 +1,73 @@
+import * as z from 'zod';
+import {countries, isTimezone} from '../time/zones';
+import type {Endpoints} from './endpoint';
+import {clearable, id, language, line, timeOfDay} from './fields';
+
+export const organisation = z.object({
+  id,
+  name: line(1, 100),
+  defaultLanguage: language,
+  languages: z
+    .array(language)
+    .min(1)
+    .overwrite((languages) => [...new Set(languages)]),
+  hiddenMinChars: z.int().min(1).max(30),
+  nightStart: clearable(timeOfDay),
+  nightEnd: clearable(timeOfDay),
+  timezone: line(1, 60).refine(isTimezone, 'Unknown time zone'),
+  replyTimeoutSec: z.int().min(5).max(1800),
+  /** For phone numbers written without a country code. */
+  country: clearable(
+    line(2, 2)
+      .toUpperCase()
+      .refine((code) => countries().includes(code), 'Unknown country code'),
+  ),
+  /** Visitors' names and plates are erased after this many days. */
+  eraseAfterDays: z.int().min(1).max(3650).nullable(),
+});
+export type Organisation = z.infer<typeof organisation>;
+
+export const organisationChange = organisation.omit({id: true}).partial();
+
+const overview = z.object({
+  /** The address that links will carry. */
+  publicUrl: z.string().nullable(),
+  configured: z.object({
+    sms: z.boolean(),
+    email: z.boolean(),
+    call: z.boolean(),
+    push: z.boolean(),
+  }),
+  firstSteps: z.object({
+    subCompany: z.boolean(),
+    people: z.boolean(),
+    receptionist: z.boolean(),
+    kiosk: z.boolean(),
+  }),
+});
+export type Overview = z.infer<typeof overview>;
+
+export const organisationApi = {
+  get: {
+    method: 'GET',
+    path: '/organisation',
+    summary: "The organisation's settings",
+    callers: 'admin',
+    response: organisation,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/organisation',
+    summary: "Change the organisation's settings",
+    callers: 'admin',
+    body: organisationChange,
+    response: organisation,
+  },
+  overview: {
+    method: 'GET',
+    path: '/organisation/overview',
+    summary: 'Which channels are configured and which first steps are done',
+    callers: 'admin',
+    response: overview,
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,126 @@
+import * as z from 'zod';
+import type {Endpoints} from './endpoint';
+import {
+  byId,
+  clearable,
+  dateTime,
+  email,
+  id,
+  imageUrl,
+  language,
+  line,
+  page,
+  searchQuery,
+} from './fields';
+
+export const channel = z.enum(['sms', 'email', 'call', 'push']);
+export type Channel = z.infer<typeof channel>;
+
+export const role = z.enum(['employee', 'receptionist', 'admin']);
+export type Role = z.infer<typeof role>;
+
+export const status = z.enum([
+  'available',
+  'out',
+  'holiday',
+  'meeting',
+  'custom',
+]);
+export type Status = z.infer<typeof status>;
+
+const distinct = <Item>(items: Item[]): Item[] => [...new Set(items)];
+
+export const presence = z.object({
+  isIn: z.boolean(),
+  status,
+  statusText: clearable(line(1, 60)),
+  statusUntil: dateTime.nullable(),
+});
+
+export const staffFields = presence.extend({
+  /** Only an admin may have none, and is then on no kiosk. */
+  subCompanyId: id.nullable(),
+  departmentId: id.nullable(),
+  firstName: line(1, 60),
+  lastName: line(1, 60),
+  photoUrl: imageUrl.nullable(),
+  /** Read as people type it, in the organisation's country; stored as E.164. */
+  phone: clearable(line(1, 40)),
+  email: clearable(email),
+  channels: z.array(channel).overwrite(distinct),
+  role,
+  /** Sub-companies that a receptionist covers besides their own. */
+  receptionFor: z.array(id).max(1000).overwrite(distinct),
+  hidden: z.boolean(),
+  language,
+});
+
+export const staff = staffFields.extend({
+  id,
+  authUserId: id.nullable(),
+  departmentName: z.string().nullable(),
+  subCompanyName: z.string().nullable(),
+  /** Whether any of their channels has an address and a configured server. */
+  reachable: z.boolean(),
+});
+export type Staff = z.infer<typeof staff>;
+
+export const staffChange = staffFields.partial();
+export type StaffChange = z.infer<typeof staffChange>;
+
+export const newStaff = staffChange
+  .required({firstName: true, lastName: true})
+  .extend({subCompanyId: id});
+export type NewStaff = z.infer<typeof newStaff>;
+
+export const staffApi = {
+  list: {
+    method: 'GET',
+    path: '/staff/records',
+    summary: 'Whole records of the staff whom the caller covers, hidden or not',
+    callers: 'reception',
+    query: searchQuery,
+    response: page(staff),
+  },
+  get: {
+    method: 'GET',
+    path: '/staff/:id',
+    summary: 'Your own record, or that of someone you cover',
+    callers: 'staff',
+    params: byId,
+    response: staff,
+  },
+  create: {
+    method: 'POST',
+    path: '/staff',
+    summary: 'Add a person',
+    callers: 'admin',
+    body: newStaff,
+    response: staff,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/staff/:id',
+    summary: 'Change a person',
+    callers: 'admin',
+    params: byId,
+    body: staffChange,
+    response: staff,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/staff/:id',
+    summary: "Erase a person's details; their visits and tickets stay",
+    callers: 'admin',
+    params: byId,
+  },
+  setStatus: {
+    method: 'PATCH',
+    path: '/staff/:id/status',
+    summary: 'Set your own presence and status, or those of someone you cover',
+    callers: 'staff',
+    params: byId,
+    body: presence.partial(),
+    response: staff,
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,66 @@
+import * as z from 'zod';
+import type {Endpoints} from './endpoint';
+import {
+  byId,
+  clearable,
+  id,
+  imageUrl,
+  line,
+  page,
+  searchQuery,
+  translations,
+  verbatim,
+} from './fields';
+
+export const subCompany = z.object({
+  id,
+  orgId: id,
+  name: line(1, 100),
+  logoUrl: imageUrl.nullable(),
+  backgroundUrl: imageUrl.nullable(),
+  welcomeText: translations(200),
+  wifiSsid: clearable(verbatim(1, 32)),
+  wifiPassword: clearable(verbatim(1, 64)),
+  parkingHours: z.int().min(1).max(168).nullable(),
+});
+export type SubCompany = z.infer<typeof subCompany>;
+
+export const subCompanyChange = subCompany
+  .omit({id: true, orgId: true})
+  .partial();
+export const newSubCompany = subCompanyChange.required({name: true});
+
+export const subCompanyApi = {
+  list: {
+    method: 'GET',
+    path: '/sub-companies',
+    summary: 'Sub-companies, by name',
+    callers: 'admin',
+    query: searchQuery,
+    response: page(subCompany),
+  },
+  create: {
+    method: 'POST',
+    path: '/sub-companies',
+    summary: 'Add a sub-company',
+    callers: 'admin',
+    body: newSubCompany,
+    response: subCompany,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/sub-companies/:id',
+    summary: 'Change a sub-company, its branding, Wi-Fi or parking hours',
+    callers: 'admin',
+    params: byId,
+    body: subCompanyChange,
+    response: subCompany,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/sub-companies/:id',
+    summary: 'Delete a sub-company that has no staff or kiosks',
+    callers: 'admin',
+    params: byId,
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,79 @@
+import type {Channel, Role, Status} from '../api/staff';
+
+export interface Contactable {
+  channels: Channel[];
+  phone: string | null;
+  email: string | null;
+  isIn: boolean;
+  status: Status;
+}
+
+export interface Covering {
+  role: Role;
+  subCompanyId: string | null;
+  receptionFor: string[];
+}
+
+export function hasAddress(
+  person: Pick<Contactable, 'phone' | 'email'>,
+  channel: Channel,
+): boolean {
+  return (
+    channel === 'push' ||
+    (channel === 'email' ? person.email : person.phone) !== null
+  );
+}
+
+export function usableChannels(person: Contactable): Channel[] {
+  return person.channels.filter(
+    (channel) =>
+      hasAddress(person, channel) && (channel !== 'call' || person.isIn),
+  );
+}
+
+/** Where a notice goes when its push fails for someone with neither SMS nor e-mail set. */
+export function pushFallback(person: Contactable): Channel[] {
+  const written: Channel[] = ['sms', 'email'];
+  return usableChannels(person).some((channel) => written.includes(channel))
+    ? []
+    : written.filter((channel) => hasAddress(person, channel));
+}
+
+export function canBeNotified(person: Contactable): boolean {
+  return person.status !== 'holiday' && usableChannels(person).length > 0;
+}
+
+/** The sub-companies whose visits, staff and tickets a person may handle. */
+export function coverageOf(person: Covering): 'all' | string[] {
+  if (person.role === 'admin') {
+    return 'all';
+  }
+  if (person.role === 'employee') {
+    return [];
+  }
+  const {subCompanyId, receptionFor} = person;
+  return subCompanyId ? [subCompanyId, ...receptionFor] : receptionFor;
+}
+
+export function covers(person: Covering, subCompanyId: string | null): boolean {
+  const coverage = coverageOf(person);
+  return (
+    coverage === 'all' ||
+    (subCompanyId !== null && coverage.includes(subCompanyId))
+  );
+}
+
+/** Those who cover one of the sub-companies, or all when none of them can be notified. */
+export function receptionistsToNotify<Person extends Contactable & Covering>(
+  receptionists: Person[],
+  subCompanyIds: string[] | 'all',
+): Person[] {
+  const onDuty = receptionists.filter(canBeNotified);
+  const covering =
+    subCompanyIds === 'all'
+      ? onDuty
+      : onDuty.filter((person) =>
+          subCompanyIds.some((subCompanyId) => covers(person, subCompanyId)),
+        );
+  return covering.length > 0 ? covering : onDuty;
+}

@@ -1,0 +1,52 @@
+import {MINUTE_MS, SECOND_MS} from '../time/durations';
+
+export const VISIT_STATES = [
+  'sent',
+  'delivered',
+  'answered',
+  'expired',
+  'escalated',
+  'cancelled',
+] as const;
+export type VisitState = (typeof VISIT_STATES)[number];
+
+/** The visitor is watching the countdown. */
+export const OPEN_STATES: readonly VisitState[] = [
+  'sent',
+  'delivered',
+  'escalated',
+];
+
+/** For each state, those that a visit may reach it from. */
+export const REACHED_FROM = {
+  delivered: ['sent'],
+  expired: OPEN_STATES,
+  escalated: ['expired', 'sent', 'delivered'],
+  answered: [...OPEN_STATES, 'expired'],
+  cancelled: OPEN_STATES,
+} as const satisfies Partial<Record<VisitState, readonly VisitState[]>>;
+
+/** How long after its deadline a visit can still be answered. */
+export const LATE_REPLY_MS = 30 * MINUTE_MS;
+export const REPLY_LINK_LIFE_MS = 30 * MINUTE_MS;
+export const NOTICE_INTERVAL_MS = 10 * SECOND_MS;
+
+export function isOpen(state: VisitState): boolean {
+  return OPEN_STATES.includes(state);
+}
+
+export function canBeAnswered(state: VisitState): boolean {
+  return REACHED_FROM.answered.includes(state);
+}
+
+/** "Try reception" works once, after a time-out or when nobody could be reached. */
+export function canEscalate(visit: {
+  state: VisitState;
+  unreachable: boolean;
+  escalated: boolean;
+}): boolean {
+  return (
+    !visit.escalated &&
+    (visit.state === 'expired' || (isOpen(visit.state) && visit.unreachable))
+  );
+}
