@@ -1,0 +1,58 @@
+import type {Language} from '@reception/core/text/languages';
+import type {FastifyReply} from 'fastify';
+import escape from 'lodash/escape';
+import {COLOURS, PAGE_STYLE} from './pageStyle';
+
+/** Markup that is safe to place as it is. */
+export class Html {
+  constructor(readonly markup: string) {}
+}
+
+type Fragment = Html | string | number | false | null | undefined | Fragment[];
+
+function render(fragment: Fragment): string {
+  if (fragment instanceof Html) {
+    return fragment.markup;
+  }
+  if (Array.isArray(fragment)) {
+    return fragment.map(render).join('');
+  }
+  return fragment === false ? '' : escape(String(fragment ?? ''));
+}
+
+/** A template whose values are escaped, unless they are `Html` themselves. */
+export function html(parts: TemplateStringsArray, ...values: Fragment[]): Html {
+  return new Html(String.raw({raw: parts}, ...values.map(render)));
+}
+
+export interface Page {
+  language: Language;
+  title: string;
+  /** The text of the orange band. */
+  header: string;
+  body: Html;
+  /** CSS of the page's own, on top of the shared style. */
+  style?: string;
+  status?: number;
+}
+
+/** Sends a whole page in one response, never cached or indexed. */
+export function sendPage(reply: FastifyReply, page: Page): FastifyReply {
+  const document = html`<!doctype html>
+<html lang="${page.language}">
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width,initial-scale=1">
+<meta name="robots" content="noindex">
+<meta name="theme-color" content="${COLOURS.brand}">
+<link rel="icon" href="data:,">
+<title>${page.title}</title>
+<style>${new Html(PAGE_STYLE + (page.style ?? ''))}</style>
+<header><span>${page.header}</span></header>
+<main>${page.body}</main>
+</html>`;
+  return reply
+    .status(page.status ?? 200)
+    .type('text/html; charset=utf-8')
+    .header('cache-control', 'no-store')
+    .send(document.markup);
+}

@@ -1,0 +1,38 @@
+export const COLOURS = {
+  brand: '#C2500A',
+  brandDeep: '#8F3900',
+  brandTint: '#FFF1E4',
+  action: '#0A7D40',
+  actionTint: '#E3F5EA',
+  warning: '#7A4B00',
+  warningTint: '#FFF3D6',
+  danger: '#B3261E',
+  dangerTint: '#FDECEA',
+  text: '#1F2328',
+  muted: '#59616B',
+  ground: '#F5F5F4',
+  line: '#E1E1DE',
+} as const;
+
+/** Each colour is a variable, such as `--brandTint`. */
+export const PAGE_STYLE = `
+:root{color-scheme:light;${Object.entries(COLOURS)
+  .map(([name, colour]) => `--${name}:${colour}`)
+  .join(';')}}
+*{box-sizing:border-box}
+body{margin:0;background:var(--ground);color:var(--text);font:18px/1.4 system-ui,-apple-system,"Segoe UI",Roboto,sans-serif;overflow-wrap:anywhere}
+header{background:var(--brand);color:#fff;padding:16px 20px;font-weight:700}
+header>span,main{display:block;max-width:480px;margin:0 auto}
+main{padding:16px;max-width:512px}
+h1{margin:0;font-size:28px;line-height:1.2}
+p{margin:8px 0 0}
+.card{background:#fff;border-radius:8px;padding:20px;margin-bottom:16px;box-shadow:0 1px 3px #0002}
+.muted{color:var(--muted)}
+label{display:block;margin-bottom:8px;font-weight:700}
+input,button{width:100%;min-height:56px;padding:12px 16px;border-radius:8px;font:inherit}
+input{border:1px solid var(--muted);background:#fff;color:inherit}
+button{border:2px solid var(--action);background:var(--action);color:#fff;font-weight:700;cursor:pointer}
+button.second{background:#fff;color:var(--action)}
+button:active{filter:brightness(.85)}
+:focus-visible{outline:3px solid var(--text);outline-offset:2px}
+`;

@@ -1,0 +1,32 @@
+import {ERROR_STATUS, type ErrorCode} from '@reception/core/api/errors';
+import en from '@reception/core/locales/en';
+
+interface Details {
+  /** In English. Without it, the code's own text is used. */
+  message?: string;
+  field?: string;
+  retryAfterMs?: number;
+}
+
+/** A refusal that the caller is told about. Thrown in a write, it undoes the write. */
+export class ApiError extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: ErrorCode,
+    readonly details: Details = {},
+  ) {
+    super(details.message ?? en.errors[code]);
+    this.status = ERROR_STATUS[code];
+  }
+}
+
+export function found<Row>(row: Row | null | undefined): Row {
+  if (row === null || row === undefined) {
+    throw new ApiError('not_found');
+  }
+  return row;
+}
+
+/** A mistake of the operator's, printed without a stack trace. */
+export class UsageError extends Error {}

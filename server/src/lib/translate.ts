@@ -1,0 +1,30 @@
+import {loadMessages, type Messages} from '@reception/core/locales/catalogue';
+import {LANGUAGES, type Language} from '@reception/core/text/languages';
+import {createInstance, type TFunction} from 'i18next';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: Messages};
+  }
+}
+
+export type Translate = TFunction;
+
+const resources = await Promise.all(
+  LANGUAGES.map(async (language) => [
+    language,
+    {translation: (await loadMessages[language]()).default},
+  ]),
+);
+
+const i18n = createInstance();
+await i18n.init({
+  resources: Object.fromEntries(resources),
+  fallbackLng: 'en',
+  // Text is escaped where it is placed: in a page, a mail or a gateway's template.
+  interpolation: {escapeValue: false},
+});
+
+export function translator(language: Language): Translate {
+  return i18n.getFixedT(language);
+}
