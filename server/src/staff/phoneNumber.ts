@@ -1,0 +1,50 @@
+import {
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  type PhoneNumber,
+} from 'libphonenumber-js/max';
+import mobileExamples from 'libphonenumber-js/mobile/examples';
+
+// Direction marks come with a number copied from a contact card.
+const INVISIBLE = /\p{Cf}/gu;
+// A leading apostrophe is how a spreadsheet is told to keep a cell as text.
+const PREFIX = /^(['’]|tel:)\s*/i;
+// No letters: neither an extension nor a number that a spreadsheet rounded to 4.67017E+10 can be dialled.
+const DIALLABLE = /^[\p{Nd}\p{Pd}\s+−()./]+$/u;
+
+/** A number as people type it in the given country, in E.164; null when it is not a real one. */
+export function readPhone(text: string, country: string | null): string | null {
+  const typed = text
+    .normalize('NFKC')
+    .replace(INVISIBLE, '')
+    .trim()
+    .replace(PREFIX, '');
+  if (!DIALLABLE.test(typed)) {
+    return null;
+  }
+  const defaultCountry =
+    country && isSupportedCountry(country) ? country : undefined;
+  const compact = typed.replace(/[\p{Pd}\s−()]/gu, '');
+  const number = parsePhoneNumberFromString(
+    defaultCountry ? compact : compact.replace(/^00/, '+'),
+    {defaultCountry, extract: false},
+  );
+  const real =
+    number?.isValid() ||
+    (number && compact.startsWith('+') && hasMobileLength(number));
+  return number && real ? number.number : null;
+}
+
+/** Ranges open after a release, so a number written in full need not be in a known one. */
+function hasMobileLength(number: PhoneNumber): boolean {
+  return number
+    .getPossibleCountries()
+    .some(
+      (country) =>
+        mobileExamples[country].length === number.nationalNumber.length,
+    );
+}
+
+export function isMobile(e164: string): boolean {
+  return parsePhoneNumberFromString(e164)?.getType() === 'MOBILE';
+}
