@@ -1,9 +1,9 @@
-/**
- * @format
- */
+// The polyfills come first: uuid and i18next look for them as they load.
+import 'react-native-get-random-values';
+import 'intl-pluralrules';
 
 import {AppRegistry} from 'react-native';
-import App from './App';
-import {name as appName} from './app.json';
+import {name} from './app.json';
+import {App} from './src/App';
 
-AppRegistry.registerComponent(appName, () => App);
+AppRegistry.registerComponent(name, () => App);
