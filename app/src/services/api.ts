@@ -1,0 +1,68 @@
+import {accountApi} from '@reception/core/api/accounts';
+import type {Endpoint, Result} from '@reception/core/api/endpoint';
+import {ApiError, isApiError} from 'services/apiError';
+import {
+  bearerToken,
+  keepStaffTokens,
+  latestRefreshToken,
+  reportRevoked,
+  sessionNumber,
+} from 'services/credentials';
+import {exchange, type ExchangeOptions, type Parts} from 'services/http';
+import {serverAddress} from 'services/server';
+
+export type RequestOptions = Pick<ExchangeOptions, 'signal' | 'timeoutMs'>;
+
+/** The parts may be left out when the endpoint has none. */
+export type RequestArguments<E extends Endpoint> =
+  object extends Parts<E>
+    ? [parts?: Parts<E>, options?: RequestOptions]
+    : [parts: Parts<E>, options?: RequestOptions];
+
+let renewal: Promise<void> | null = null;
+
+/** Calls the server as this kiosk or as whoever is signed in. */
+export async function request<E extends Endpoint>(
+  endpoint: E,
+  ...[parts, options]: RequestArguments<E>
+): Promise<Result<E>> {
+  const send = (token?: string) =>
+    exchange(endpoint, parts, {...options, address: serverAddress(), token});
+  if (endpoint.callers === 'anyone') {
+    return send();
+  }
+
+  const session = sessionNumber();
+  const token = bearerToken();
+  const isRefused = (error: unknown) =>
+    isApiError(error, 'unauthenticated') && session === sessionNumber();
+  try {
+    return await send(token).catch(async (error: unknown) => {
+      if (!isRefused(error)) {
+        throw error;
+      }
+      if (token === bearerToken()) {
+        await (renewal ??= renew().finally(() => (renewal = null)));
+      }
+      return send(bearerToken());
+    });
+  } catch (error) {
+    if (isRefused(error)) {
+      reportRevoked();
+    }
+    throw error;
+  }
+}
+
+async function renew(): Promise<void> {
+  const session = sessionNumber();
+  const refreshToken = await latestRefreshToken();
+  if (!refreshToken) {
+    throw new ApiError('unauthenticated');
+  }
+  const tokens = await request(accountApi.refresh, {body: {refreshToken}});
+  if (session !== sessionNumber()) {
+    throw new ApiError('unauthenticated');
+  }
+  await keepStaffTokens(tokens);
+}

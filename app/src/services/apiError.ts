@@ -1,0 +1,34 @@
+import type {ErrorCode} from '@reception/core/api/errors';
+
+/** `network` means that no answer came, so the server may or may not have acted. */
+export type ApiErrorCode = ErrorCode | 'network';
+
+interface Details {
+  field?: string;
+  retryAfterSec?: number;
+}
+
+export class ApiError extends Error {
+  readonly code: ApiErrorCode;
+  readonly field?: string;
+  readonly retryAfterSec?: number;
+
+  constructor(code: ApiErrorCode, {field, retryAfterSec}: Details = {}) {
+    super(code);
+    this.name = 'ApiError';
+    this.code = code;
+    this.field = field;
+    this.retryAfterSec = retryAfterSec;
+  }
+}
+
+/** Any ApiError, or one with one of the given codes. */
+export function isApiError(
+  error: unknown,
+  ...codes: ApiErrorCode[]
+): error is ApiError {
+  return (
+    error instanceof ApiError &&
+    (codes.length === 0 || codes.includes(error.code))
+  );
+}

@@ -1,0 +1,50 @@
+import {loadMessages, type Messages} from '@reception/core/locales/catalogue';
+import en from '@reception/core/locales/en';
+import type {Language} from '@reception/core/text/languages';
+import {createInstance} from 'i18next';
+import {initReactI18next, useTranslation} from 'react-i18next';
+import {declareLanguage} from 'services/platform';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: Messages};
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: {en: {translation: en}},
+  initAsync: false,
+  // React shows text as text.
+  interpolation: {escapeValue: false},
+});
+
+let wanted: Language = 'en';
+
+/** Says whether the strings are at hand: an offline browser may not get them. */
+export async function loadLanguage(language: Language): Promise<boolean> {
+  if (i18n.hasResourceBundle(language, 'translation')) {
+    return true;
+  }
+  const messages = await loadMessages[language]().catch(() => null);
+  if (messages) {
+    i18n.addResourceBundle(language, 'translation', messages.default);
+  }
+  return messages !== null;
+}
+
+export async function changeLanguage(language: Language): Promise<void> {
+  wanted = language;
+  const loaded = await loadLanguage(language);
+  if (loaded && wanted === language && i18n.language !== language) {
+    await i18n.changeLanguage(language);
+    declareLanguage(language);
+  }
+}
+
+export function useLanguage(): Language {
+  return useTranslation().i18n.language as Language;
+}

@@ -1,0 +1,33 @@
+import {
+  type AsyncStorage,
+  createAsyncStorage,
+} from '@react-native-async-storage/async-storage';
+import {createMemoryStorage} from 'services/memoryStorage';
+import {isFramed} from 'services/platform';
+
+// The demo page frames a kiosk, which must not share a sign-in with the browser's other tabs.
+const open = (name: string): AsyncStorage =>
+  isFramed ? createMemoryStorage() : createAsyncStorage(`reception-${name}`);
+
+/** The server's address and the kiosk token, apart from all that can grow. */
+export const deviceStorage = open('device');
+
+/** What a session needs in order to start offline. Emptied when it ends. */
+export const sessionStorage = open('session');
+
+/** The kiosk's copy of the staff list. Emptied when the session ends. */
+export const directoryStorage = open('directory');
+
+export interface Remembered<Value> {
+  read(): Promise<Value | null>;
+  write(value: Value): Promise<void>;
+}
+
+/** One typed value that lasts as long as the session. */
+export function remembered<Value>(key: string): Remembered<Value> {
+  return {
+    read: async () =>
+      JSON.parse((await sessionStorage.getItem(key)) ?? 'null') as Value | null,
+    write: (value) => sessionStorage.setItem(key, JSON.stringify(value)),
+  };
+}

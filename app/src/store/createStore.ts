@@ -1,0 +1,23 @@
+import {configureStore, type Store} from '@reduxjs/toolkit';
+import createSagaMiddleware from 'redux-saga';
+import {reportError} from 'services/crashReports';
+import {rootReducer, type RootState} from 'store/rootReducer';
+import {rootSaga} from 'store/rootSaga';
+
+export type AppStore = Store<RootState> & {
+  /** Ends every saga, and with them the socket and the timers. */
+  stop(): void;
+};
+
+export function createStore(): AppStore {
+  const sagas = createSagaMiddleware({onError: (error) => reportError(error)});
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: (defaults) =>
+      // A request carries the function that settles it.
+      defaults({thunk: false, serializableCheck: false}).concat(sagas),
+    devTools: __DEV__,
+  });
+  const task = sagas.run(rootSaga);
+  return {...store, stop: () => task.cancel()};
+}

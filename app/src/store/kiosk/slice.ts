@@ -1,0 +1,62 @@
+import type {KioskConfig} from '@reception/core/api/kiosks';
+import type {Language} from '@reception/core/text/languages';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {sessionStarted} from 'store/session/slice';
+
+interface KioskState {
+  config: KioskConfig | null;
+  /** `null` until the visitor picks one. */
+  language: Language | null;
+  /** Rises on each return home. The screens are rebuilt on it, so nothing typed survives. */
+  visitorNumber: number;
+  /** Nobody has used the kiosk since it started or timed out. */
+  resting: boolean;
+  isNight: boolean;
+}
+
+const initialState: KioskState = {
+  config: null,
+  language: null,
+  visitorNumber: 0,
+  resting: true,
+  isNight: false,
+};
+
+export const kioskSlice = createSlice({
+  name: 'kiosk',
+  initialState,
+  reducers: {
+    configReceived(state, {payload}: PayloadAction<KioskConfig>) {
+      state.config = payload;
+    },
+    languagePicked(state, {payload}: PayloadAction<Language>) {
+      state.language = payload;
+    },
+    /** A touch or a key. */
+    used(state) {
+      state.resting = false;
+    },
+    wentHome(state) {
+      state.language = null;
+      state.visitorNumber += 1;
+    },
+    cameToRest(state) {
+      state.resting = true;
+    },
+    nightChanged(state, {payload}: PayloadAction<boolean>) {
+      state.isNight = payload;
+    },
+  },
+  // Not on `sessionEnded`: screens on their way out still read the settings.
+  extraReducers: (builder) =>
+    builder.addCase(sessionStarted, () => initialState),
+});
+
+export const {
+  configReceived,
+  languagePicked,
+  used,
+  wentHome,
+  cameToRest,
+  nightChanged,
+} = kioskSlice.actions;

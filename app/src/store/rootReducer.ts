@@ -1,0 +1,15 @@
+import {combineSlices} from '@reduxjs/toolkit';
+import {connectionSlice} from 'store/connection/slice';
+import {feedbackSlice} from 'store/feedback/slice';
+import {kioskSlice} from 'store/kiosk/slice';
+import {sessionSlice} from 'store/session/slice';
+
+/** Code that loads later adds its slice with `slice.injectInto(rootReducer)`. */
+export const rootReducer = combineSlices(
+  connectionSlice,
+  feedbackSlice,
+  kioskSlice,
+  sessionSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;

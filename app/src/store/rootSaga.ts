@@ -1,0 +1,30 @@
+import {kioskConnectionSaga, staffConnectionSaga} from 'store/connection/sagas';
+import {keepAlive, type Saga} from 'store/effects';
+import {kioskSaga} from 'store/kiosk/sagas';
+import {lateStaffSagas} from 'store/lateSagas';
+import {meSaga} from 'store/session/meSaga';
+import {sessionSaga} from 'store/session/sagas';
+import {sessionEnded, sessionStarted} from 'store/session/slice';
+import {welcomeSaga} from 'store/session/welcomeSaga';
+import {type SagaGenerator, takeLatest} from 'typed-redux-saga';
+
+// Each list runs from when its mode starts until it ends.
+const KIOSK_SAGAS: Saga[] = [
+  kioskSaga,
+  // Last, so that the others hear it connect.
+  kioskConnectionSaga,
+];
+const STAFF_SAGAS: Saga[] = [meSaga, lateStaffSagas, staffConnectionSaga];
+
+export function* rootSaga(): SagaGenerator<void> {
+  yield* takeLatest([sessionStarted, sessionEnded], function* (action) {
+    if (sessionStarted.match(action)) {
+      const isKiosk = action.payload.mode === 'kiosk';
+      for (const saga of isKiosk ? KIOSK_SAGAS : STAFF_SAGAS) {
+        yield* keepAlive(saga);
+      }
+    }
+  });
+  yield* keepAlive(welcomeSaga);
+  yield* keepAlive(sessionSaga);
+}
