@@ -1,0 +1,93 @@
+import {type Entry, opensWith, PREFIX_LENGTH} from './entry';
+import type {PrefixLists} from './prefixLists';
+import type {Reading} from './query';
+
+export interface Lists<Person> {
+  /** By the start of the first name. The only lists that hold hidden staff. */
+  openings: PrefixLists<Entry<Person>>;
+  /** By the start of any word of the name. Everyone is under the empty start. */
+  names: PrefixLists<Entry<Person>>;
+  departments: PrefixLists<Entry<Person>>;
+}
+
+/** A list in name order to look through, and a test where not everyone in it matches. */
+export interface Scan<Person> {
+  list: readonly Entry<Person>[];
+  test?: (entry: Entry<Person>) => boolean;
+}
+
+type Rank = <Person>(lists: Lists<Person>, reading: Reading) => Scan<Person>[];
+
+const isListed = ({words, phrase}: Reading): boolean =>
+  words.length === 1 && phrase.length <= PREFIX_LENGTH;
+
+function cheapest(words: string[], cost: (word: string) => number): string {
+  return words.reduce((best, word) => (cost(word) < cost(best) ? word : best));
+}
+
+function hasEveryWord(
+  words: string[],
+  orInDepartment: boolean,
+): (entry: Entry<unknown>) => boolean {
+  const starts = words.map((word) => ` ${word}`);
+  return (entry) => {
+    for (let index = starts.length - 1; index >= 0; index--) {
+      const start = starts[index] as string;
+      if (
+        !entry.nameTerms.includes(start) &&
+        !(orInDepartment && entry.department.terms.includes(start))
+      ) {
+        return false;
+      }
+    }
+    return true;
+  };
+}
+
+const fullNameStartsSo: Rank = ({openings}, reading) => {
+  const {words, phrase} = reading;
+  const list = openings.get(words[0] ?? '');
+  if (isListed(reading)) {
+    return [{list}];
+  }
+  const lastWord = ` ${words[words.length - 1]}`;
+  return [
+    {
+      list,
+      test: (entry) =>
+        entry.nameTerms.includes(lastWord) && opensWith(entry, phrase),
+    },
+  ];
+};
+
+const nameMatches: Rank = ({names}, reading) => {
+  const {words, phrase} = reading;
+  if (isListed(reading)) {
+    return [{list: names.get(phrase)}];
+  }
+  const rarest = cheapest(words, (word) => names.get(word).length);
+  return [{list: names.get(rarest), test: hasEveryWord(words, false)}];
+};
+
+const departmentMatches: Rank = ({names, departments}, reading) => {
+  const {words, phrase} = reading;
+  if (isListed(reading)) {
+    return [{list: departments.get(phrase)}];
+  }
+  if (words.every((word) => departments.get(word).length === 0)) {
+    return [];
+  }
+  const rarest = cheapest(
+    words,
+    (word) => names.get(word).length + departments.get(word).length,
+  );
+  const test = hasEveryWord(words, true);
+  return [names, departments].map((lists) => ({list: lists.get(rarest), test}));
+};
+
+/** Best first. A rank may offer people of an earlier one again. */
+export const RANKS: readonly Rank[] = [
+  fullNameStartsSo,
+  nameMatches,
+  departmentMatches,
+];

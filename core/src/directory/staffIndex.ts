@@ -1,0 +1,135 @@
+import {
+  type Entry,
+  type Field,
+  makeEntry,
+  readField,
+  type Searchable,
+} from './entry';
+import {type Matches, type PageOptions, ResultPage} from './resultPage';
+import {byKey, PrefixLists} from './prefixLists';
+import {readQuery} from './query';
+import {type Lists, RANKS} from './ranks';
+
+export interface SearchOptions<Person> extends PageOptions<Person> {
+  /** How much of "first last" reveals a hidden person. Without it, nothing does. */
+  hiddenMinChars?: number;
+}
+
+const EVERYONE = [''];
+
+const isFoundAlike = (a: Searchable, b: Searchable): boolean =>
+  a.firstName === b.firstName &&
+  a.lastName === b.lastName &&
+  a.department === b.department &&
+  a.hidden === b.hidden;
+
+/**
+ * Finds people as they are typed for. Its lists are kept in the order of the result,
+ * so a search stops reading when its page is full.
+ */
+export class StaffIndex<Person extends Searchable> {
+  private readonly entries = new Map<string, Entry<Person>>();
+  private readonly lists: Lists<Person> = {
+    openings: new PrefixLists(),
+    names: new PrefixLists(),
+    departments: new PrefixLists(),
+  };
+
+  constructor(people: Iterable<Person> = []) {
+    this.put(people);
+  }
+
+  get size(): number {
+    return this.entries.size;
+  }
+
+  get(id: string): Person | undefined {
+    return this.entries.get(id)?.person;
+  }
+
+  /** Adds or replaces people. A change of presence or status touches no list. */
+  put(people: Iterable<Person>): void {
+    const wasEmpty = this.entries.size === 0;
+    const fields = new Map<string, Field>();
+    const fieldOf = (text: string): Field => {
+      let field = fields.get(text);
+      if (!field) {
+        fields.set(text, (field = readField(text)));
+      }
+      return field;
+    };
+
+    const unlisted = new Map<string, Entry<Person>>();
+    for (const person of people) {
+      const known = this.entries.get(person.id);
+      if (known && isFoundAlike(known.person, person)) {
+        known.person = person;
+        continue;
+      }
+      if (known) {
+        this.unlist(known);
+      }
+      const entry = makeEntry(person, fieldOf);
+      this.entries.set(person.id, entry);
+      unlisted.set(person.id, entry);
+    }
+    for (const entry of [...unlisted.values()].sort(byKey)) {
+      this.list(entry, wasEmpty);
+    }
+  }
+
+  remove(ids: Iterable<string>): void {
+    for (const id of ids) {
+      const known = this.entries.get(id);
+      if (known) {
+        this.unlist(known);
+        this.entries.delete(id);
+      }
+    }
+  }
+
+  /** The first `limit` matches, best first. An empty query lists all visible staff. */
+  search(query: string, options: SearchOptions<Person>): Matches<Person> {
+    const {hiddenMinChars = Infinity} = options;
+    const readings = readQuery(query);
+    const page = new ResultPage(options);
+    if (readings.length === 0) {
+      page.read({list: this.lists.names.get('')}, false);
+      page.endRank();
+    }
+    for (let rank = 0; rank < RANKS.length && !page.isFull; rank++) {
+      for (const reading of readings) {
+        for (const scan of RANKS[rank]?.(this.lists, reading) ?? []) {
+          page.read(scan, reading.length >= hiddenMinChars);
+        }
+      }
+      page.endRank();
+    }
+    return page.matches();
+  }
+
+  private list(entry: Entry<Person>, isLast: boolean): void {
+    this.forEachListing(entry, (lists, prefixes) =>
+      lists.add(prefixes, entry, isLast),
+    );
+  }
+
+  private unlist(entry: Entry<Person>): void {
+    this.forEachListing(entry, (lists, prefixes) =>
+      lists.remove(prefixes, entry),
+    );
+  }
+
+  private forEachListing(
+    entry: Entry<Person>,
+    visit: (lists: PrefixLists<Entry<Person>>, prefixes: string[]) => void,
+  ): void {
+    const {openings, names, departments} = this.lists;
+    visit(openings, entry.first.openings);
+    if (!entry.hidden) {
+      visit(names, EVERYONE);
+      entry.names.forEach((name) => visit(names, name.prefixes));
+      visit(departments, entry.department.prefixes);
+    }
+  }
+}
