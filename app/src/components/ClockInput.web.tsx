@@ -1,0 +1,46 @@
+import {useState, type CSSProperties, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {theme} from 'theme/theme';
+import {useScale} from './scale';
+import {useInputBox} from './useInputBox';
+import type {ClockInputProps} from './wallClock';
+
+const BARE: CSSProperties = {
+  flex: 1,
+  alignSelf: 'stretch',
+  minWidth: 0,
+  padding: `0 ${theme.space(3)}px 0 0`,
+  border: 0,
+  background: 'none',
+  color: theme.colors.text,
+  fontFamily:
+    '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+};
+
+export function ClockInput({
+  mode,
+  label,
+  value,
+  onChange,
+  invalid,
+  testID,
+}: ClockInputProps): ReactElement {
+  const [focused, setFocused] = useState(false);
+  const {font} = useScale();
+  return (
+    <View style={useInputBox({focused, invalid})}>
+      <input
+        type={mode === 'time' ? 'time' : 'datetime-local'}
+        max={mode === 'time' ? undefined : '9999-12-31T23:59'}
+        aria-label={label}
+        aria-invalid={invalid}
+        data-testid={testID}
+        value={value ?? ''}
+        onChange={({target}) => onChange(target.value || null)}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={{...BARE, fontSize: font.body}}
+      />
+    </View>
+  );
+}

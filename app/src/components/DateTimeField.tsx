@@ -1,0 +1,32 @@
+import {HOUR_MS} from '@reception/core/time/durations';
+import {inZone, type Time} from '@reception/core/time/zones';
+import type {ReactElement} from 'react';
+import {ClockField} from './ClockField';
+import type {InputProps} from './Field';
+import {CLOCK_FORMATS} from './wallClock';
+
+interface Props extends InputProps<string | null> {
+  timezone: string;
+}
+
+/** Its value is an ISO time, shown and chosen on the given zone's clock. */
+export function DateTimeField({
+  timezone,
+  value,
+  onChange,
+  ...rest
+}: Props): ReactElement {
+  const onTheClock = (time: Time): string =>
+    inZone(time, timezone).format(CLOCK_FORMATS.datetime);
+  return (
+    <ClockField
+      {...rest}
+      mode="datetime"
+      start={onTheClock(Date.now() + HOUR_MS)}
+      value={value ? onTheClock(value) : null}
+      onChange={(reading) =>
+        onChange(reading && inZone(reading, timezone).toISOString())
+      }
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Stack} from './Stack';
+import {Text} from './Text';
+
+export interface FieldWords {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** What every input takes, and what a form's `field()` supplies. */
+export interface InputProps<Value> extends FieldWords {
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  testID?: string;
+}
+
+/** An input's label above it, and its error or hint below. */
+export function Field({
+  label,
+  hint,
+  error,
+  children,
+}: PropsWithChildren<Partial<FieldWords>>): ReactElement {
+  return (
+    <Stack gap={1.5}>
+      {label ? (
+        <Text variant="detail" style={styles.label}>
+          {label}
+        </Text>
+      ) : null}
+      {children}
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="detail" color="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="detail" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({label: {fontWeight: '600'}});

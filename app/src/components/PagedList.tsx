@@ -1,0 +1,115 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {theme} from 'theme/theme';
+import {Banner} from './Banner';
+import {Button} from './Button';
+import {Spinner} from './Spinner';
+import {Stack} from './Stack';
+import {StateMessage, type StateMessageProps} from './StateMessage';
+import {usePullToRefresh} from './usePullToRefresh';
+import {usePageColumn} from './usePageColumn';
+
+interface Props<Item> {
+  items: readonly Item[];
+  renderItem: (item: Item) => ReactElement;
+  keyOf?: (item: Item) => string;
+  loading?: boolean;
+  error?: string | null;
+  empty: StateMessageProps;
+  onRefresh: () => void;
+  onEndReached?: () => void;
+  header?: ReactNode;
+}
+
+const idOf = (item: unknown): string => (item as {id: string}).id;
+
+/** A virtualised list drawn as one card, with its empty, loading and failed states. */
+export function PagedList<Item>({
+  items,
+  renderItem,
+  keyOf = idOf,
+  loading = false,
+  error,
+  empty,
+  onRefresh,
+  onEndReached,
+  header,
+}: Props<Item>): ReactElement {
+  const {t} = useTranslation();
+  const retry = {label: t('common.retry'), onPress: onRefresh};
+  const hasItems = items.length > 0;
+
+  const whenEmpty = error ? (
+    <StateMessage
+      icon="cloud-alert-outline"
+      tone="danger"
+      title={t('common.notLoaded')}
+      hint={error}>
+      <Button kind="outline" {...retry} />
+    </StateMessage>
+  ) : (
+    <StateMessage {...empty} />
+  );
+
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({item, index}) => (
+        <View
+          style={[
+            styles.item,
+            index === 0 && styles.first,
+            index === items.length - 1 && styles.last,
+          ]}>
+          {renderItem(item)}
+        </View>
+      )}
+      ListHeaderComponent={
+        header || (error && hasItems) ? (
+          <Stack style={styles.header}>
+            {header}
+            {error && hasItems ? (
+              <Banner tone="danger" message={error} action={retry} />
+            ) : null}
+          </Stack>
+        ) : undefined
+      }
+      ListEmptyComponent={loading ? undefined : whenEmpty}
+      ListFooterComponent={
+        loading ? (
+          <View style={styles.loading}>
+            <Spinner size={32} />
+          </View>
+        ) : undefined
+      }
+      refreshControl={usePullToRefresh(onRefresh, loading)}
+      onEndReached={
+        hasItems && !loading && !error ? () => onEndReached?.() : undefined
+      }
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={usePageColumn()}
+    />
+  );
+}
+
+const {large} = theme.radius;
+
+const styles = StyleSheet.create({
+  header: {marginBottom: theme.space(4)},
+  item: {
+    backgroundColor: theme.colors.card,
+    borderColor: theme.colors.line,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    overflow: 'hidden',
+  },
+  first: {borderTopLeftRadius: large, borderTopRightRadius: large},
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: large,
+    borderBottomRightRadius: large,
+  },
+  loading: {padding: theme.space(8)},
+});

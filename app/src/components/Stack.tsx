@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View, type ViewProps} from 'react-native';
+import {theme} from 'theme/theme';
+import {useScale} from './scale';
+
+interface Props extends ViewProps {
+  /** In spacing units. */
+  gap?: number;
+  row?: boolean;
+  wrap?: boolean;
+  center?: boolean;
+}
+
+/** Children in a column or row, evenly spaced. */
+export function Stack({
+  gap,
+  row,
+  wrap,
+  center,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const scale = useScale();
+  return (
+    <View
+      {...rest}
+      style={[
+        {gap: gap === undefined ? scale.gap : theme.space(gap)},
+        row && styles.row,
+        wrap && styles.wrap,
+        center && styles.center,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center'},
+  wrap: {flexWrap: 'wrap'},
+  center: {alignItems: 'center', justifyContent: 'center'},
+});

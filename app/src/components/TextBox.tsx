@@ -1,0 +1,96 @@
+import {
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {theme} from 'theme/theme';
+import {Icon, type IconName} from './Icon';
+import {useIsKiosk, useScale} from './scale';
+import {useInputBox} from './useInputBox';
+
+export type TextInputHandle = ComponentRef<typeof TextInput>;
+
+export interface TextBoxProps extends Omit<
+  TextInputProps,
+  'value' | 'onChange' | 'onChangeText'
+> {
+  label: string;
+  value: string | null | undefined;
+  onChange: (text: string) => void;
+  invalid?: boolean;
+  icon?: IconName;
+  trailing?: ReactNode;
+  inputRef?: Ref<TextInputHandle>;
+}
+
+// The next visitor must not be offered what the last one typed.
+const FORGETFUL: TextInputProps = {
+  autoComplete: 'off',
+  autoCorrect: false,
+  spellCheck: false,
+  importantForAutofill: 'no',
+  textContentType: 'none',
+};
+
+/** A bare text input; its label is for screen readers only. */
+export function TextBox({
+  label,
+  value,
+  onChange,
+  invalid,
+  icon,
+  trailing,
+  inputRef,
+  onFocus,
+  onBlur,
+  style,
+  ...rest
+}: TextBoxProps): ReactElement {
+  const [focused, setFocused] = useState(false);
+  const {font, target} = useScale();
+  return (
+    <View style={useInputBox({focused, invalid})}>
+      {icon && <Icon name={icon} />}
+      <TextInput
+        placeholderTextColor={theme.colors.muted}
+        cursorColor={theme.colors.brand}
+        {...rest}
+        {...(useIsKiosk() && FORGETFUL)}
+        ref={inputRef}
+        aria-label={label}
+        aria-invalid={invalid}
+        value={value ?? ''}
+        onChangeText={onChange}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          {fontSize: font.body, minHeight: target},
+          rest.multiline && styles.multiline,
+          style,
+        ]}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    padding: 0,
+    paddingRight: theme.space(2),
+    color: theme.colors.text,
+  },
+  multiline: {paddingVertical: theme.space(3), textAlignVertical: 'top'},
+});

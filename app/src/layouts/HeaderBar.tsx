@@ -1,0 +1,54 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StatusBar, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useScale} from 'components/scale';
+import {Text} from 'components/Text';
+import {theme} from 'theme/theme';
+
+interface Props {
+  title: string;
+  left?: ReactNode;
+  right?: ReactNode;
+}
+
+/** The orange bar at the top of staff and kiosk screens. */
+export function HeaderBar({title, left, right}: Props): ReactElement {
+  const {target} = useScale();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.ground,
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}>
+      <StatusBar barStyle="light-content" />
+      <View style={[styles.bar, {minHeight: target + theme.space(2)}]}>
+        {left}
+        <Text
+          role="heading"
+          variant="title"
+          color="white"
+          style={[styles.title, !left && styles.alone]}>
+          {title}
+        </Text>
+        {right}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: {backgroundColor: theme.colors.brand},
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.space(2),
+    padding: theme.space(1),
+  },
+  title: {flex: 1},
+  alone: {paddingLeft: theme.space(5)},
+});

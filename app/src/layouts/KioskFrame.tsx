@@ -1,0 +1,118 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Image, StatusBar, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Icon} from 'components/Icon';
+import {KioskScale, useScale} from 'components/scale';
+import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
+import {useIsWide} from 'components/useIsWide';
+import {Arches} from 'images/Arches';
+import {theme} from 'theme/theme';
+import {HeaderBar} from './HeaderBar';
+import {Page, type PageProps} from './Page';
+
+interface Header {
+  title: string;
+  onBack?: () => void;
+  backLabel?: string;
+  right?: ReactNode;
+}
+
+interface Props extends Pick<PageProps, 'children' | 'footer' | 'scroll'> {
+  /** A slim header over grey. Without one the screen wears the office's background. */
+  header?: Header;
+  backgroundUrl?: string | null;
+  banner?: ReactNode;
+}
+
+function BackButton({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress: () => void;
+}): ReactElement {
+  const {target, radius} = useScale();
+  const isWide = useIsWide();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[
+        styles.back,
+        {minHeight: target, minWidth: target, borderRadius: radius},
+      ]}>
+      <Icon name="arrow-left" color="white" />
+      {isWide && <Text color="white">{label}</Text>}
+    </Touchable>
+  );
+}
+
+function Backdrop({url}: {url?: string | null}): ReactElement {
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <StatusBar barStyle="light-content" />
+      <Arches />
+      {url ? (
+        <>
+          <Image
+            source={{uri: url}}
+            resizeMode="cover"
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={[StyleSheet.absoluteFill, styles.veil]} />
+        </>
+      ) : null}
+    </View>
+  );
+}
+
+export function KioskFrame({
+  header,
+  backgroundUrl,
+  banner,
+  ...page
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {top} = useSafeAreaInsets();
+  return (
+    <KioskScale>
+      <View style={styles.frame}>
+        {header ? (
+          <HeaderBar
+            title={header.title}
+            right={header.right}
+            left={
+              header.onBack && (
+                <BackButton
+                  label={header.backLabel ?? t('common.back')}
+                  onPress={header.onBack}
+                />
+              )
+            }
+          />
+        ) : (
+          <>
+            <Backdrop url={backgroundUrl} />
+            <View style={{height: top}} />
+          </>
+        )}
+        {banner}
+        <Page {...page} />
+      </View>
+    </KioskScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {flex: 1, backgroundColor: theme.colors.ground, overflow: 'hidden'},
+  veil: {backgroundColor: theme.colors.veil},
+  back: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: theme.space(2),
+    paddingHorizontal: theme.space(4),
+  },
+});

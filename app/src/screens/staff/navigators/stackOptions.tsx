@@ -1,0 +1,53 @@
+import {DrawerActions} from '@react-navigation/native';
+import type {
+  StackHeaderProps,
+  StackNavigationOptions,
+} from '@react-navigation/stack';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from 'components/IconButton';
+import {useIsWide} from 'components/useIsWide';
+import {HeaderBar} from 'layouts/HeaderBar';
+
+function StaffHeader({
+  navigation,
+  options,
+  back,
+}: StackHeaderProps): ReactElement {
+  const {t} = useTranslation();
+  const isDrawerFixed = useIsWide();
+  const menu = isDrawerFixed ? null : (
+    <IconButton
+      icon="menu"
+      color="white"
+      label={t('common.menu')}
+      onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+    />
+  );
+  return (
+    <HeaderBar
+      title={options.title ?? ''}
+      left={
+        back ? (
+          <IconButton
+            icon="arrow-left"
+            color="white"
+            label={t('common.back')}
+            onPress={navigation.goBack}
+          />
+        ) : (
+          menu
+        )
+      }
+      right={options.headerRight?.({})}
+    />
+  );
+}
+
+/** For every stack in the drawer. A screen sets its own `title`. */
+export const stackOptions: StackNavigationOptions = {
+  header: (props) => <StaffHeader {...props} />,
+  headerMode: 'screen',
+  // Without it a browser scrolls the whole page, and the main button with it.
+  cardStyle: {flex: 1},
+};

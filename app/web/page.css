@@ -1,0 +1,31 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  overscroll-behavior: none;
+  background: #f5f5f4;
+  -webkit-font-smoothing: antialiased;
+  -webkit-tap-highlight-color: transparent;
+}
+
+#root {
+  display: flex;
+}
+
+/* Two rings, so that focus shows on white, on orange and on a photograph. */
+:focus-visible:not(input, textarea) {
+  outline: 2px solid #1f2328;
+  outline-offset: -2px;
+  box-shadow: inset 0 0 0 4px #fff;
+}
+
+/* A field shows focus by the border of the box around it. */
+input,
+textarea {
+  outline: none;
+}

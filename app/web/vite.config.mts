@@ -1,0 +1,49 @@
+import {createRequire} from 'node:module';
+import {dirname, join} from 'node:path';
+import {fileURLToPath} from 'node:url';
+import {defineConfig} from 'vite';
+import {iconFont} from './iconFont.mts';
+import {precompress} from './precompress.mts';
+
+const root = dirname(fileURLToPath(import.meta.url));
+const source = join(root, '../src');
+const {resolve} = createRequire(import.meta.url);
+
+const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
+const webFirst = [...extensions.map((end) => `.web${end}`), ...extensions];
+// React Native's libraries publish JSX in .js files.
+const moduleTypes = {'.js': 'jsx'} as const;
+
+export default defineConfig(({mode}) => ({
+  root,
+  plugins: [iconFont(source), precompress()],
+  define: {__DEV__: mode !== 'production', global: 'globalThis'},
+  resolve: {
+    extensions: webFirst,
+    alias: [
+      {
+        find: /^react-native$/,
+        replacement: dirname(resolve('react-native-web/package.json')),
+      },
+      // The default entry bundles the whole font.
+      {
+        find: /^@react-native-vector-icons\/material-design-icons$/,
+        replacement: '$&/static',
+      },
+      {
+        find: /^(components|images|layouts|lib|screens|services|store|theme)\//,
+        replacement: `${source}/$1/`,
+      },
+    ],
+  },
+  optimizeDeps: {
+    rolldownOptions: {moduleTypes, resolve: {extensions: webFirst}},
+  },
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 2000,
+    rolldownOptions: {moduleTypes},
+  },
+}));
