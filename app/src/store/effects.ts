@@ -4,7 +4,16 @@ import {buffers, eventChannel} from 'redux-saga';
 import {request, type RequestArguments} from 'services/api';
 import {isApiError} from 'services/apiError';
 import {reportError} from 'services/crashReports';
-import {call, delay, fork, type SagaGenerator, take} from 'typed-redux-saga';
+import type {RootState} from 'store/rootReducer';
+import {
+  call,
+  cancel,
+  delay,
+  fork,
+  type SagaGenerator,
+  select,
+  take,
+} from 'typed-redux-saga';
 
 const RESTART_AFTER_MS = SECOND_MS;
 
@@ -85,4 +94,25 @@ export function* listen<News extends object>(
   } finally {
     channel.close();
   }
+}
+
+/** Runs `work` with a value of the state, and starts it afresh whenever that changes. */
+export function* onChange<Value>(
+  selector: (state: RootState) => Value,
+  work: (value: Value) => Generator<unknown, unknown>,
+): SagaGenerator<void> {
+  const read = function* () {
+    const state: unknown = yield* select();
+    return selector(state as RootState);
+  };
+  yield* fork(function* () {
+    for (;;) {
+      const value = yield* read();
+      const task = yield* fork(work, value);
+      while ((yield* read()) === value) {
+        yield* take('*');
+      }
+      yield* cancel(task);
+    }
+  });
 }

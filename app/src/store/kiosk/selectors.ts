@@ -1,5 +1,6 @@
 import type {KioskConfig} from '@reception/core/api/kiosks';
 import type {Language} from '@reception/core/text/languages';
+import {createSelector} from '@reduxjs/toolkit';
 import type {RootState} from 'store/rootReducer';
 
 export const selectHasConfig = ({kiosk}: RootState): boolean =>
@@ -18,3 +19,24 @@ export const selectVisitorLanguage = (state: RootState): Language =>
 
 export const selectVisitorNumber = ({kiosk}: RootState): number =>
   kiosk.visitorNumber;
+
+export const selectResting = ({kiosk}: RootState): boolean => kiosk.resting;
+
+/** A visitor who is typing or waiting finishes first. */
+export const selectIsDark = ({kiosk, visit}: RootState): boolean =>
+  kiosk.isNight && kiosk.resting && visit.current === null;
+
+export interface WifiNetwork {
+  id: string;
+  owner: string;
+  ssid: string;
+  password: string | null;
+}
+
+export const selectWifiNetworks = createSelector(
+  [selectKioskConfig],
+  ({subCompanies}): WifiNetwork[] =>
+    subCompanies.flatMap(({id, name, wifiSsid, wifiPassword}) =>
+      wifiSsid ? {id, owner: name, ssid: wifiSsid, password: wifiPassword} : [],
+    ),
+);

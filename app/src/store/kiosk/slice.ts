@@ -36,12 +36,10 @@ export const kioskSlice = createSlice({
     used(state) {
       state.resting = false;
     },
-    wentHome(state) {
+    wentHome(state, {payload}: PayloadAction<{idle: true} | undefined>) {
       state.language = null;
       state.visitorNumber += 1;
-    },
-    cameToRest(state) {
-      state.resting = true;
+      state.resting = payload?.idle ?? false;
     },
     nightChanged(state, {payload}: PayloadAction<boolean>) {
       state.isNight = payload;
@@ -52,11 +50,5 @@ export const kioskSlice = createSlice({
     builder.addCase(sessionStarted, () => initialState),
 });
 
-export const {
-  configReceived,
-  languagePicked,
-  used,
-  wentHome,
-  cameToRest,
-  nightChanged,
-} = kioskSlice.actions;
+export const {configReceived, languagePicked, used, wentHome, nightChanged} =
+  kioskSlice.actions;
