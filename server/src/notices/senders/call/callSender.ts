@@ -1,0 +1,98 @@
+import {SECOND_MS} from '@reception/core/time/durations';
+import pLimit from 'p-limit';
+import type {Clock} from '../../../lib/clock';
+import {
+  failed,
+  type Arrival,
+  type Attempt,
+  type NoticeSender,
+  type Recipient,
+  type SendResult,
+} from '../../noticeSender';
+import {callScript} from '../../texts/callScript';
+import {
+  converse,
+  EXCHANGE_ANSWERS_WITHIN_MS,
+  RING_FOR_MS,
+} from './conversation';
+import type {CallPrograms} from './programs';
+import {findRoute, type SipAccount} from './sipAccount';
+import {startSoftphone, type Softphone, type Sounds} from './softphone';
+import {silence, speak, type Sound} from './speech';
+
+export const MAX_CALLS_AT_ONCE = 4;
+
+const TO_REACH_THE_EAR_MS = 0.7 * SECOND_MS;
+const TO_CHOOSE_MS = 4 * SECOND_MS;
+const NOT_PLACED = failed('no_answer', 'The call was not placed');
+
+export function callSender(
+  account: SipAccount,
+  programs: CallPrograms,
+  clock: Clock,
+): NoticeSender & {close(): void} {
+  const onFreeLine = pLimit(MAX_CALLS_AT_ONCE);
+  const phones = new Set<Softphone>();
+
+  /** Settles as soon as the outcome is known, and returns once the line is free again. */
+  async function place(
+    staff: Recipient & {phone: string},
+    visit: Arrival,
+    {signal, quickReplies}: Attempt,
+    settle: (result: SendResult) => void,
+  ): Promise<void> {
+    const script = callScript(staff.language, visit, await quickReplies());
+    const [route, message, thanks] = await Promise.all([
+      findRoute(account).catch(() => null),
+      speak(programs.espeak, staff.language, script.message),
+      speak(programs.espeak, staff.language, script.thanks),
+    ]);
+    if (!route) {
+      const error = 'There is no route to the phone exchange';
+      return settle(failed('server_unreachable', error, true));
+    }
+    const sounds = arrange(message, thanks);
+    const phone = await startSoftphone(programs, route, sounds, (event) =>
+      listen(event),
+    );
+    const listen = converse(
+      phone,
+      {number: staff.phone, sounds, choices: script.choices, signal, settle},
+      clock,
+    );
+    phones.add(phone);
+    await phone.gone.finally(() => phones.delete(phone));
+  }
+
+  return {
+    async send(_channel, staff, visit, _replyLink, attempt) {
+      const {phone} = staff;
+      if (!phone) {
+        return failed('no_address', 'There is no phone number on file');
+      }
+      return new Promise((settle, reject) => {
+        const {signal} = attempt;
+        const leaveQueue = (): void => settle(NOT_PLACED);
+        signal.addEventListener('abort', leaveQueue);
+        onFreeLine(() => {
+          signal.removeEventListener('abort', leaveQueue);
+          return signal.aborted
+            ? leaveQueue()
+            : place({...staff, phone}, visit, attempt, settle);
+        }).catch(reject);
+      });
+    },
+    close: () => phones.forEach((phone) => phone.hangUp()),
+  };
+}
+
+/** The message is read twice, with time to press a key after each. */
+function arrange(message: Sound, thanks: Sound): Sounds {
+  const breath = silence(TO_REACH_THE_EAR_MS);
+  const reading = [message, silence(TO_CHOOSE_MS)];
+  return {
+    waiting: silence(EXCHANGE_ANSWERS_WITHIN_MS + RING_FOR_MS),
+    message: Buffer.concat([breath, ...reading, ...reading]),
+    thanks: Buffer.concat([breath, thanks, breath]),
+  };
+}
