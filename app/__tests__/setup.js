@@ -29,6 +29,7 @@ jest.mock('@sentry/react-native', () => ({
   init: jest.fn(),
   close: jest.fn(async () => {}),
   captureException: jest.fn(),
+  reactNativeErrorHandlersIntegration: jest.fn(),
 }));
 jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
 jest.mock('react-native-keychain', () => require('./setup/keychain'));

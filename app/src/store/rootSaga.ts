@@ -1,4 +1,5 @@
 import {kioskConnectionSaga, staffConnectionSaga} from 'store/connection/sagas';
+import {crashReportsSaga} from 'store/crashReports/sagas';
 import {keepAlive, type Saga} from 'store/effects';
 import {kioskSaga} from 'store/kiosk/sagas';
 import {lateStaffSagas} from 'store/lateSagas';
@@ -25,6 +26,7 @@ export function* rootSaga(): SagaGenerator<void> {
       }
     }
   });
+  yield* keepAlive(crashReportsSaga);
   yield* keepAlive(welcomeSaga);
   yield* keepAlive(sessionSaga);
 }
