@@ -54,7 +54,11 @@ export const buildServer = () =>
       .forEach((name) => fs.rmSync(join(DIST, name)));
     await build({
       absWorkingDir: ROOT,
-      entryPoints: {reception: 'server/src/main.ts'},
+      entryPoints: {
+        reception: 'server/src/main.ts',
+        // Forked by the server, which looks for it beside its own file.
+        staffFileReader: 'server/src/staff/import/staffFileReader.ts',
+      },
       // Chunks stay beside the entry, so that `./web` is the same folder from each.
       outdir: DIST,
       bundle: true,

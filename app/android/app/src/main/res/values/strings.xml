@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">OfficeReception</string>
+    <string name="app_name">Office Reception</string>
 </resources>
