@@ -1,5 +1,6 @@
 import {combineSlices} from '@reduxjs/toolkit';
 import {connectionSlice} from 'store/connection/slice';
+import {directorySlice} from 'store/directory/slice';
 import {feedbackSlice} from 'store/feedback/slice';
 import {kioskSlice} from 'store/kiosk/slice';
 import {sessionSlice} from 'store/session/slice';
@@ -7,6 +8,7 @@ import {sessionSlice} from 'store/session/slice';
 /** Code that loads later adds its slice with `slice.injectInto(rootReducer)`. */
 export const rootReducer = combineSlices(
   connectionSlice,
+  directorySlice,
   feedbackSlice,
   kioskSlice,
   sessionSlice,

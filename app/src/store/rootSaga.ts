@@ -1,5 +1,6 @@
 import {kioskConnectionSaga, staffConnectionSaga} from 'store/connection/sagas';
 import {crashReportsSaga} from 'store/crashReports/sagas';
+import {directorySaga} from 'store/directory/sagas';
 import {keepAlive, type Saga} from 'store/effects';
 import {kioskSaga} from 'store/kiosk/sagas';
 import {lateStaffSagas} from 'store/lateSagas';
@@ -12,6 +13,7 @@ import {type SagaGenerator, takeLatest} from 'typed-redux-saga';
 // Each list runs from when its mode starts until it ends.
 const KIOSK_SAGAS: Saga[] = [
   kioskSaga,
+  directorySaga,
   // Last, so that the others hear it connect.
   kioskConnectionSaga,
 ];

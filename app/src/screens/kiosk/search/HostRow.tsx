@@ -1,0 +1,58 @@
+import type {DirectoryEntry} from '@reception/core/api/directory';
+import type {Reading} from '@reception/core/directory/query';
+import {fullName} from '@reception/core/text/names';
+import {ListRow} from 'components/ListRow';
+import {memo, type ReactNode} from 'react';
+import {MarkedText} from 'screens/kiosk/search/MarkedText';
+import {PresenceDot} from 'screens/kiosk/search/PresenceDot';
+import {useHostLabels} from 'screens/kiosk/search/useHostLabels';
+import {absoluteUrl} from 'services/server';
+import {useCurrentStatus} from 'store/directory/hooks';
+
+interface Props {
+  host: DirectoryEntry;
+  /** What was typed, to be marked. */
+  readings?: Reading[];
+  /** Without it, the row only shows a host who was chosen. */
+  onPick?: (host: DirectoryEntry) => void;
+  trailing?: ReactNode;
+}
+
+export const HostRow = memo(function Row({
+  host: stored,
+  readings = [],
+  onPick,
+  trailing,
+}: Props) {
+  const host = useCurrentStatus(stored);
+  const {status, until, subCompany} = useHostLabels(host);
+  const {firstName, lastName, department} = host;
+  const name = fullName(host);
+  return (
+    <ListRow
+      testID={onPick && 'staff-row'}
+      title={name}
+      avatar={{name, photoUrl: absoluteUrl(host.photoUrl)}}
+      beforeTitle={host.isIn && <PresenceDot />}
+      titleContent={
+        <>
+          <MarkedText text={firstName} readings={readings} />{' '}
+          <MarkedText text={lastName} readings={readings} />
+        </>
+      }
+      detail={
+        (department ?? subCompany) && (
+          <>
+            <MarkedText text={department ?? ''} readings={readings} />
+            {department && subCompany && ' · '}
+            {subCompany}
+          </>
+        )
+      }
+      chip={status}
+      accent={until}
+      trailing={trailing}
+      onPress={onPick && (() => onPick(host))}
+    />
+  );
+});
