@@ -4,6 +4,7 @@ import {fileURLToPath} from 'node:url';
 import {defineConfig} from 'vite';
 import {iconFont} from './iconFont.mts';
 import {precompress} from './precompress.mts';
+import {pwa} from './pwa.mts';
 
 const root = dirname(fileURLToPath(import.meta.url));
 const source = join(root, '../src');
@@ -16,7 +17,7 @@ const moduleTypes = {'.js': 'jsx'} as const;
 
 export default defineConfig(({mode}) => ({
   root,
-  plugins: [iconFont(source), precompress()],
+  plugins: [iconFont(source), precompress(), pwa()],
   define: {__DEV__: mode !== 'production', global: 'globalThis'},
   resolve: {
     extensions: webFirst,

@@ -3,6 +3,7 @@ import {crashReportsSaga} from 'store/crashReports/sagas';
 import {directorySaga} from 'store/directory/sagas';
 import {keepAlive, type Saga} from 'store/effects';
 import {kioskSaga} from 'store/kiosk/sagas';
+import {updateSaga} from 'store/kiosk/updateSaga';
 import {lateStaffSagas} from 'store/lateSagas';
 import {meSaga} from 'store/session/meSaga';
 import {sessionSaga} from 'store/session/sagas';
@@ -14,6 +15,7 @@ import {type SagaGenerator, takeLatest} from 'typed-redux-saga';
 const KIOSK_SAGAS: Saga[] = [
   kioskSaga,
   directorySaga,
+  updateSaga,
   // Last, so that the others hear it connect.
   kioskConnectionSaga,
 ];
