@@ -40,7 +40,7 @@ export function* welcomeSaga(): SagaGenerator<void> {
   });
 }
 
-function* checkServer(address: string) {
+function* checkServer({address}: {address: string}) {
   const answer = yield* call(() => exchange(serverApi.about, {}, {address}));
   const about = serverApi.about.response.safeParse(answer).data;
   if (!about) {

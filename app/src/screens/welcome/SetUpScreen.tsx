@@ -1,0 +1,99 @@
+import {setup} from '@reception/core/api/accounts';
+import {LANGUAGE_NAMES, LANGUAGES} from '@reception/core/text/languages';
+import {timezones} from '@reception/core/time/zones';
+import {Button} from 'components/Button';
+import {FormFailure} from 'components/form/FormFailure';
+import {Select} from 'components/Select';
+import {Text} from 'components/Text';
+import {TextField} from 'components/TextField';
+import {CardFrame} from 'layouts/CardFrame';
+import moment from 'moment-timezone';
+import {type ReactElement, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useRequestForm} from 'screens/useRequestForm';
+import {useAppSelector} from 'store/hooks';
+import {setUp} from 'store/session/requests';
+import {selectLinkSecret} from 'store/session/selectors';
+import {BackLink} from './components/BackLink';
+import {EmailField} from './components/EmailField';
+import {NewPasswordField} from './components/NewPasswordField';
+import {linkToken} from './linkToken';
+import {WELCOME_PATHS} from './navigators/routes';
+
+const schema = setup.extend({token: linkToken});
+const languages = LANGUAGES.map((value) => ({
+  value,
+  label: LANGUAGE_NAMES[value],
+}));
+
+export function SetUpScreen(): ReactElement {
+  const {t} = useTranslation();
+  const token = useAppSelector((state) =>
+    selectLinkSecret(state, WELCOME_PATHS.SetUp),
+  );
+  const zones = useMemo(
+    () => timezones().map((value) => ({value, label: value})),
+    [],
+  );
+  const {form, submit, pending} = useRequestForm(setUp, schema, {
+    token: token ?? '',
+    organisation: {
+      name: '',
+      timezone: moment.tz.guess(),
+      defaultLanguage: 'en',
+    },
+    admin: {firstName: '', lastName: '', email: '', password: ''},
+  });
+  return (
+    <CardFrame title={t('welcome.setUp.title')} footer={<BackLink to="Mode" />}>
+      {!token && (
+        <TextField
+          {...form.field('token')}
+          label={t('welcome.setUp.link')}
+          hint={t('welcome.setUp.linkHint')}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      )}
+      <TextField
+        {...form.field('organisation.name')}
+        label={t('welcome.setUp.organisation')}
+        autoComplete="organization"
+      />
+      <Select
+        {...form.field('organisation.timezone')}
+        label={t('welcome.setUp.timezone')}
+        options={zones}
+      />
+      <Select
+        {...form.field('organisation.defaultLanguage')}
+        label={t('welcome.setUp.language')}
+        options={languages}
+      />
+      <Text role="heading" aria-level={2} variant="title">
+        {t('welcome.setUp.admin')}
+      </Text>
+      <TextField
+        {...form.field('admin.firstName')}
+        label={t('welcome.setUp.firstName')}
+        autoComplete="given-name"
+      />
+      <TextField
+        {...form.field('admin.lastName')}
+        label={t('welcome.setUp.lastName')}
+        autoComplete="family-name"
+      />
+      <EmailField {...form.field('admin.email')} />
+      <NewPasswordField
+        {...form.field('admin.password')}
+        onSubmitEditing={submit}
+      />
+      <FormFailure form={form} />
+      <Button
+        label={t('welcome.setUp.submit')}
+        busy={pending}
+        onPress={submit}
+      />
+    </CardFrame>
+  );
+}

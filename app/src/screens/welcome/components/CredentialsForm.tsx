@@ -1,0 +1,44 @@
+import {credentials, type Credentials} from '@reception/core/api/accounts';
+import {Button} from 'components/Button';
+import {FormFailure} from 'components/form/FormFailure';
+import type {TextInputHandle} from 'components/TextBox';
+import {TextField} from 'components/TextField';
+import {type ReactElement, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useRequestForm} from 'screens/useRequestForm';
+import type {Request} from 'store/requests';
+import {EmailField} from './EmailField';
+
+interface Props {
+  request: Request<Credentials, void>;
+  submitLabel: string;
+}
+
+export function CredentialsForm({request, submitLabel}: Props): ReactElement {
+  const {t} = useTranslation();
+  const password = useRef<TextInputHandle>(null);
+  const {form, submit, pending} = useRequestForm(request, credentials, {
+    email: '',
+    password: '',
+  });
+  return (
+    <>
+      <EmailField
+        {...form.field('email')}
+        enterKeyHint="next"
+        onSubmitEditing={() => password.current?.focus()}
+      />
+      <TextField
+        {...form.field('password')}
+        secret
+        label={t('welcome.password')}
+        autoComplete="current-password"
+        enterKeyHint="go"
+        inputRef={password}
+        onSubmitEditing={submit}
+      />
+      <FormFailure form={form} />
+      <Button label={submitLabel} busy={pending} onPress={submit} />
+    </>
+  );
+}
