@@ -4,6 +4,7 @@ import {directorySlice} from 'store/directory/slice';
 import {feedbackSlice} from 'store/feedback/slice';
 import {kioskSlice} from 'store/kiosk/slice';
 import {sessionSlice} from 'store/session/slice';
+import {visitSlice} from 'store/visit/slice';
 
 /** Code that loads later adds its slice with `slice.injectInto(rootReducer)`. */
 export const rootReducer = combineSlices(
@@ -12,6 +13,7 @@ export const rootReducer = combineSlices(
   feedbackSlice,
   kioskSlice,
   sessionSlice,
+  visitSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -2,6 +2,7 @@ import {kioskConnectionSaga, staffConnectionSaga} from 'store/connection/sagas';
 import {crashReportsSaga} from 'store/crashReports/sagas';
 import {directorySaga} from 'store/directory/sagas';
 import {keepAlive, type Saga} from 'store/effects';
+import {restSaga} from 'store/kiosk/restSaga';
 import {kioskSaga} from 'store/kiosk/sagas';
 import {updateSaga} from 'store/kiosk/updateSaga';
 import {lateStaffSagas} from 'store/lateSagas';
@@ -9,13 +10,16 @@ import {meSaga} from 'store/session/meSaga';
 import {sessionSaga} from 'store/session/sagas';
 import {sessionEnded, sessionStarted} from 'store/session/slice';
 import {welcomeSaga} from 'store/session/welcomeSaga';
+import {visitSaga} from 'store/visit/sagas';
 import {type SagaGenerator, takeLatest} from 'typed-redux-saga';
 
 // Each list runs from when its mode starts until it ends.
 const KIOSK_SAGAS: Saga[] = [
+  restSaga,
   kioskSaga,
   directorySaga,
   updateSaga,
+  visitSaga,
   // Last, so that the others hear it connect.
   kioskConnectionSaga,
 ];

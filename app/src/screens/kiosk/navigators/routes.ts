@@ -1,12 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import type {StackNavigationProp} from '@react-navigation/stack';
 
+export interface Group {
+  visitorName: string;
+  partySize: number;
+}
+
 export type KioskRoutes = {
   Home: undefined;
   /** `null` is reception. */
-  Confirm: {hostId: string | null; group?: {name: string; size: number}};
+  Confirm: {hostId: string | null; group?: Group};
   Group: undefined;
-  GroupHost: {group: {name: string; size: number}};
+  GroupHost: {group: Group};
+  Waiting: undefined;
   Wifi: undefined;
   Parking: {hostId?: string} | undefined;
   Ticket: undefined;

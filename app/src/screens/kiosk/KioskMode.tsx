@@ -1,0 +1,42 @@
+import {type ReactElement, useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {LoadingScreen} from 'screens/LoadingScreen';
+import {useKeepAwake} from 'services/keepAwake';
+import {useAppDispatch, useAppSelector} from 'store/hooks';
+import {
+  selectHasConfig,
+  selectIsDark,
+  selectVisitorNumber,
+} from 'store/kiosk/selectors';
+import {used} from 'store/kiosk/slice';
+import {selectCurrentVisitId} from 'store/visit/selectors';
+import {ActivityWatcher} from './components/ActivityWatcher';
+import {KioskNavigator} from './navigators/KioskNavigator';
+import {NightScreen} from './NightScreen';
+
+export function KioskMode(): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const hasConfig = useAppSelector(selectHasConfig);
+  const isDark = useAppSelector(selectIsDark);
+  const visitorNumber = useAppSelector(selectVisitorNumber);
+  const visitId = useAppSelector(selectCurrentVisitId);
+  const noteUse = useCallback(() => void dispatch(used()), [dispatch]);
+  useKeepAwake();
+
+  if (!hasConfig) {
+    return <LoadingScreen message={t('kiosk.connecting')} />;
+  }
+  if (isDark) {
+    return <NightScreen onWake={noteUse} />;
+  }
+  return (
+    <ActivityWatcher onActivity={noteUse}>
+      {/* A new key drops every screen, with all that was typed on it. */}
+      <KioskNavigator
+        key={visitId ?? visitorNumber}
+        first={visitId ? 'Waiting' : 'Home'}
+      />
+    </ActivityWatcher>
+  );
+}

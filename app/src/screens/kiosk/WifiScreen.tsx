@@ -1,0 +1,77 @@
+import {wifiJoinCode} from '@reception/core/wifi/joinCode';
+import {Button} from 'components/Button';
+import {Card} from 'components/Card';
+import {Choice} from 'components/Choice';
+import {QrCode} from 'components/QrCode';
+import {Stack} from 'components/Stack';
+import {Text} from 'components/Text';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useAppSelector} from 'store/hooks';
+import {selectWifiNetworks, type WifiNetwork} from 'store/kiosk/selectors';
+import {KioskPage} from './components/KioskPage';
+import {useGoHome} from './useGoHome';
+
+const CODE_SIZE = 320;
+
+function Detail({label, text}: {label: string; text: string}): ReactElement {
+  return (
+    <View>
+      <Text color="muted">{label}</Text>
+      <Text variant="heading">{text}</Text>
+    </View>
+  );
+}
+
+function Network({ssid, password}: WifiNetwork): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Stack row wrap center gap={8}>
+      <QrCode
+        testID="wifi-code"
+        size={CODE_SIZE}
+        value={wifiJoinCode(ssid, password)}
+        label={t('kiosk.wifi.code', {network: ssid})}
+      />
+      <Stack style={styles.words}>
+        <Detail label={t('kiosk.wifi.network')} text={ssid} />
+        {password ? (
+          <Detail label={t('welcome.password')} text={password} />
+        ) : (
+          <Text>{t('kiosk.wifi.noPassword')}</Text>
+        )}
+        <Text color="muted">{t('kiosk.wifi.scan')}</Text>
+      </Stack>
+    </Stack>
+  );
+}
+
+export function WifiScreen(): ReactElement {
+  const {t} = useTranslation();
+  const goHome = useGoHome();
+  const networks = useAppSelector(selectWifiNetworks);
+  const [chosenId, setChosenId] = useState<string>();
+  const network = networks.find(({id}) => id === chosenId) ?? networks[0];
+  return (
+    <KioskPage
+      title={t('kiosk.wifi.title')}
+      footer={<Button label={t('common.done')} onPress={goHome} />}>
+      {networks.length > 1 && (
+        <Choice
+          label={t('kiosk.wifi.whose')}
+          options={networks.map(({id, owner}) => ({value: id, label: owner}))}
+          value={network?.id}
+          onChange={setChosenId}
+        />
+      )}
+      <Card>
+        {network ? <Network {...network} /> : <Text>{t('errors.not_found')}</Text>}
+      </Card>
+    </KioskPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: CODE_SIZE},
+});

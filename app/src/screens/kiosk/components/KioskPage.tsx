@@ -1,0 +1,21 @@
+import {KioskFrame} from 'layouts/KioskFrame';
+import type {PageProps} from 'layouts/Page';
+import type {ReactElement} from 'react';
+import {useKioskNavigation} from '../navigators/routes';
+import {OfflineBanner} from './OfflineBanner';
+
+interface Props extends Pick<PageProps, 'children' | 'footer' | 'scroll'> {
+  title: string;
+}
+
+/** A screen below home: its header with Back, and the offline banner. */
+export function KioskPage({title, ...page}: Props): ReactElement {
+  const navigation = useKioskNavigation();
+  return (
+    <KioskFrame
+      header={{title, onBack: navigation.goBack}}
+      banner={<OfflineBanner />}
+      {...page}
+    />
+  );
+}

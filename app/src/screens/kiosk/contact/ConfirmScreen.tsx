@@ -1,0 +1,130 @@
+import type {StackScreenProps} from '@react-navigation/stack';
+import {MAX_PARTY_SIZE, MIN_GROUP_SIZE, visitorDetails} from '@reception/core/api/visits';
+import {Banner} from 'components/Banner';
+import {Button} from 'components/Button';
+import {Card} from 'components/Card';
+import {useSchemaForm} from 'components/form/useSchemaForm';
+import {Stack} from 'components/Stack';
+import {Stepper} from 'components/Stepper';
+import {TextField} from 'components/TextField';
+import {type ReactElement, useEffect, useEffectEvent} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {selectOnline} from 'store/connection/selectors';
+import {useHost} from 'store/directory/hooks';
+import {useAppSelector} from 'store/hooks';
+import {KioskPage} from '../components/KioskPage';
+import type {KioskRoutes} from '../navigators/routes';
+import {groupDetails} from './details';
+import {asHost, HostSummary} from './HostSummary';
+import {useSendVisit} from './useSendVisit';
+
+export function ConfirmScreen({
+  navigation,
+  route,
+}: StackScreenProps<KioskRoutes, 'Confirm'>): ReactElement {
+  const {t} = useTranslation();
+  const {hostId, group} = route.params;
+  const person = useHost(hostId);
+  const online = useAppSelector(selectOnline);
+  const {send, pending, refusal, secondsToWait, stopWaiting} = useSendVisit();
+  const form = useSchemaForm(group ? groupDetails : visitorDetails, {
+    visitorName: '',
+    company: '',
+    partySize: 1,
+    isGroup: Boolean(group),
+    ...group,
+  });
+
+  const hostIsGone = hostId !== null && !person;
+  const problem = hostIsGone ? 'unknown_host' : refusal?.code;
+  const blocked = !online || hostIsGone;
+  const submit = form.submit((details) => {
+    if (!blocked && !pending) {
+      void send({...details, hostId}, asHost(person));
+    }
+  });
+
+  const sendAgain = useEffectEvent(() => {
+    stopWaiting();
+    submit();
+  });
+  useEffect(() => {
+    if (secondsToWait === 0) {
+      sendAgain();
+    }
+  }, [secondsToWait]);
+
+  const toReception = {
+    label: t('kiosk.contactReception'),
+    onPress: () => navigation.setParams({hostId: null}),
+  };
+  const hostIsTheProblem = problem === 'unknown_host' || problem === 'host_limit';
+
+  return (
+    <KioskPage
+      title={t('kiosk.confirm.title')}
+      footer={
+        <>
+          {problem && !(hostIsTheProblem && hostId === null) && (
+            <Banner
+              tone="danger"
+              message={t(`errors.${problem}`)}
+              action={hostIsTheProblem ? toReception : undefined}
+            />
+          )}
+          <Button
+            testID="send"
+            icon="send"
+            label={
+              secondsToWait
+                ? t('kiosk.confirm.sendingIn', {seconds: secondsToWait})
+                : t('kiosk.confirm.send')
+            }
+            busy={pending || secondsToWait !== null}
+            disabled={blocked}
+            onPress={submit}
+          />
+        </>
+      }>
+      {!hostIsGone && (
+        <Card>
+          <HostSummary person={person} />
+        </Card>
+      )}
+      <Card>
+        <TextField
+          {...form.field('visitorName')}
+          autoFocus={!group}
+          testID="visitor-name"
+          label={t(group ? 'kiosk.group.name' : 'kiosk.confirm.name')}
+          autoCapitalize="words"
+          enterKeyHint="send"
+          onSubmitEditing={submit}
+        />
+        <Stack style={styles.pair}>
+          <View style={styles.company}>
+            <TextField
+              {...form.field('company')}
+              label={t('kiosk.confirm.company')}
+              autoCapitalize="words"
+              enterKeyHint="send"
+              onSubmitEditing={submit}
+            />
+          </View>
+          <Stepper
+            {...form.field('partySize')}
+            label={t('kiosk.confirm.partySize')}
+            min={group ? MIN_GROUP_SIZE : 1}
+            max={MAX_PARTY_SIZE}
+          />
+        </Stack>
+      </Card>
+    </KioskPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: {flexDirection: 'row', flexWrap: 'wrap'},
+  company: {flexGrow: 1, flexShrink: 1, flexBasis: 300},
+});

@@ -1,0 +1,23 @@
+import type {StackScreenProps} from '@react-navigation/stack';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KioskPage} from '../components/KioskPage';
+import type {KioskRoutes} from '../navigators/routes';
+import {HostPicker} from '../search/HostPicker';
+
+export function GroupHostScreen({
+  navigation,
+  route,
+}: StackScreenProps<KioskRoutes, 'GroupHost'>): ReactElement {
+  const {t} = useTranslation();
+  const contact = (hostId: string | null) =>
+    navigation.navigate('Confirm', {hostId, group: route.params.group});
+  return (
+    <KioskPage title={t('kiosk.home.question')} scroll={false}>
+      <HostPicker
+        onPick={({id}) => contact(id)}
+        onContactReception={() => contact(null)}
+      />
+    </KioskPage>
+  );
+}

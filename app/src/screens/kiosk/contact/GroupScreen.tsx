@@ -1,0 +1,42 @@
+import {MAX_PARTY_SIZE, MIN_GROUP_SIZE} from '@reception/core/api/visits';
+import {Button} from 'components/Button';
+import {Card} from 'components/Card';
+import {useSchemaForm} from 'components/form/useSchemaForm';
+import {NumberField} from 'components/NumberField';
+import {TextField} from 'components/TextField';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KioskPage} from '../components/KioskPage';
+import {useKioskNavigation} from '../navigators/routes';
+import {groupDetails} from './details';
+
+const schema = groupDetails.pick({visitorName: true, partySize: true});
+
+export function GroupScreen(): ReactElement {
+  const {t} = useTranslation();
+  const {navigate} = useKioskNavigation();
+  const form = useSchemaForm(schema, {visitorName: ''});
+  const chooseHost = form.submit((group) => navigate('GroupHost', {group}));
+  return (
+    <KioskPage
+      title={t('kiosk.group.title')}
+      footer={
+        <Button label={t('kiosk.group.chooseHost')} onPress={chooseHost} />
+      }>
+      <Card>
+        <TextField
+          {...form.field('visitorName')}
+          autoFocus
+          testID="group-name"
+          label={t('kiosk.group.name')}
+          autoCapitalize="words"
+        />
+        <NumberField
+          {...form.field('partySize')}
+          label={t('kiosk.confirm.partySize')}
+          hint={`${MIN_GROUP_SIZE}–${MAX_PARTY_SIZE}`}
+        />
+      </Card>
+    </KioskPage>
+  );
+}

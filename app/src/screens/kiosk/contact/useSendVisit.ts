@@ -1,0 +1,56 @@
+import type {NewVisit} from '@reception/core/api/visits';
+import {SECOND_MS} from '@reception/core/time/durations';
+import {useEffect, useState} from 'react';
+import type {ApiError} from 'services/apiError';
+import {useAppDispatch, useAppSelector} from 'store/hooks';
+import {selectVisitorLanguage} from 'store/kiosk/selectors';
+import {useRequest} from 'store/requests';
+import {attemptAbandoned, type Host, sendVisit} from 'store/visit/slice';
+import {v4 as uuid} from 'uuid';
+
+type Details = Omit<NewVisit, 'id' | 'language'>;
+
+interface Sender {
+  send(details: Details, host: Host | null): Promise<void>;
+  pending: boolean;
+  refusal: ApiError | null;
+  /** Counts down to 0 after the server has asked this kiosk to wait. */
+  secondsToWait: number | null;
+  stopWaiting(): void;
+}
+
+export function useSendVisit(): Sender {
+  const dispatch = useAppDispatch();
+  const language = useAppSelector(selectVisitorLanguage);
+  const [request, pending] = useRequest(sendVisit);
+  // One id for every try, so that a lost answer notifies nobody twice.
+  const [id] = useState(() => uuid());
+  const [refusal, setRefusal] = useState<ApiError | null>(null);
+  const [secondsToWait, setSecondsToWait] = useState<number | null>(null);
+
+  useEffect(() => () => void dispatch(attemptAbandoned()), [dispatch]);
+
+  useEffect(() => {
+    if (secondsToWait) {
+      const tick = () => setSecondsToWait(secondsToWait - 1);
+      const timer = setTimeout(tick, SECOND_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [secondsToWait]);
+
+  async function send(details: Details, host: Host | null) {
+    setRefusal(null);
+    const outcome = await request({visit: {...details, id, language}, host});
+    if (outcome.ok) {
+      return;
+    }
+    if (outcome.error.code === 'too_soon') {
+      setSecondsToWait(outcome.error.retryAfterSec ?? 1);
+    } else {
+      setRefusal(outcome.error);
+    }
+  }
+
+  const stopWaiting = () => setSecondsToWait(null);
+  return {send, pending, refusal, secondsToWait, stopWaiting};
+}

@@ -1,0 +1,33 @@
+import {createStackNavigator} from '@react-navigation/stack';
+import type {ReactElement} from 'react';
+import {HEADERLESS_STACK, NavigationRoot} from 'screens/NavigationRoot';
+import {ConfirmScreen} from '../contact/ConfirmScreen';
+import {GroupHostScreen} from '../contact/GroupHostScreen';
+import {GroupScreen} from '../contact/GroupScreen';
+import {HomeScreen} from '../home/HomeScreen';
+import {LeaveKioskModeScreen} from '../LeaveKioskModeScreen';
+import {WaitingScreen} from '../waiting/WaitingScreen';
+import {WifiScreen} from '../WifiScreen';
+import type {KioskRoutes} from './routes';
+
+const {Navigator, Screen} = createStackNavigator<KioskRoutes>();
+
+export function KioskNavigator({
+  first,
+}: {
+  first: 'Home' | 'Waiting';
+}): ReactElement {
+  return (
+    <NavigationRoot>
+      <Navigator initialRouteName={first} screenOptions={HEADERLESS_STACK}>
+        <Screen name="Home" component={HomeScreen} />
+        <Screen name="Confirm" component={ConfirmScreen} />
+        <Screen name="Group" component={GroupScreen} />
+        <Screen name="GroupHost" component={GroupHostScreen} />
+        <Screen name="Waiting" component={WaitingScreen} />
+        <Screen name="Wifi" component={WifiScreen} />
+        <Screen name="LeaveKioskMode" component={LeaveKioskModeScreen} />
+      </Navigator>
+    </NavigationRoot>
+  );
+}
