@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Provider} from 'react-redux';
+import {CrashBoundary} from 'screens/CrashBoundary';
 import {FeedbackBar} from 'screens/FeedbackBar';
 import {type AppStore, createStore} from 'store/createStore';
 import {RootNavigator} from './RootNavigator';
@@ -19,7 +20,9 @@ export function App({
     <Provider store={store}>
       <GestureHandlerRootView style={styles.root}>
         <ThemeProvider>
-          <RootNavigator />
+          <CrashBoundary>
+            <RootNavigator />
+          </CrashBoundary>
           <FeedbackBar />
         </ThemeProvider>
       </GestureHandlerRootView>

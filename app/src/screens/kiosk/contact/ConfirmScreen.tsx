@@ -1,5 +1,9 @@
 import type {StackScreenProps} from '@react-navigation/stack';
-import {MAX_PARTY_SIZE, MIN_GROUP_SIZE, visitorDetails} from '@reception/core/api/visits';
+import {
+  MAX_PARTY_SIZE,
+  MIN_GROUP_SIZE,
+  visitorDetails,
+} from '@reception/core/api/visits';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
@@ -16,7 +20,7 @@ import {useAppSelector} from 'store/hooks';
 import {KioskPage} from '../components/KioskPage';
 import type {KioskRoutes} from '../navigators/routes';
 import {groupDetails} from './details';
-import {asHost, HostSummary} from './HostSummary';
+import {HostSummary} from './HostSummary';
 import {useSendVisit} from './useSendVisit';
 
 export function ConfirmScreen({
@@ -41,7 +45,7 @@ export function ConfirmScreen({
   const blocked = !online || hostIsGone;
   const submit = form.submit((details) => {
     if (!blocked && !pending) {
-      void send({...details, hostId}, asHost(person));
+      void send({...details, hostId}, person);
     }
   });
 
@@ -59,7 +63,8 @@ export function ConfirmScreen({
     label: t('kiosk.contactReception'),
     onPress: () => navigation.setParams({hostId: null}),
   };
-  const hostIsTheProblem = problem === 'unknown_host' || problem === 'host_limit';
+  const hostIsTheProblem =
+    problem === 'unknown_host' || problem === 'host_limit';
 
   return (
     <KioskPage
@@ -87,11 +92,7 @@ export function ConfirmScreen({
           />
         </>
       }>
-      {!hostIsGone && (
-        <Card>
-          <HostSummary person={person} />
-        </Card>
-      )}
+      {!hostIsGone && <HostSummary person={person} />}
       <Card>
         <TextField
           {...form.field('visitorName')}

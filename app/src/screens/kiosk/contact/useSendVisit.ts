@@ -1,17 +1,19 @@
+import type {DirectoryEntry} from '@reception/core/api/directory';
 import type {NewVisit} from '@reception/core/api/visits';
+import {fullName} from '@reception/core/text/names';
 import {SECOND_MS} from '@reception/core/time/durations';
 import {useEffect, useState} from 'react';
 import type {ApiError} from 'services/apiError';
 import {useAppDispatch, useAppSelector} from 'store/hooks';
 import {selectVisitorLanguage} from 'store/kiosk/selectors';
 import {useRequest} from 'store/requests';
-import {attemptAbandoned, type Host, sendVisit} from 'store/visit/slice';
+import {attemptAbandoned, sendVisit} from 'store/visit/slice';
 import {v4 as uuid} from 'uuid';
 
 type Details = Omit<NewVisit, 'id' | 'language'>;
 
 interface Sender {
-  send(details: Details, host: Host | null): Promise<void>;
+  send(details: Details, person?: DirectoryEntry): Promise<void>;
   pending: boolean;
   refusal: ApiError | null;
   /** Counts down to 0 after the server has asked this kiosk to wait. */
@@ -38,8 +40,11 @@ export function useSendVisit(): Sender {
     }
   }, [secondsToWait]);
 
-  async function send(details: Details, host: Host | null) {
+  async function send(details: Details, person?: DirectoryEntry) {
     setRefusal(null);
+    const host = person
+      ? {name: fullName(person), photoUrl: person.photoUrl}
+      : null;
     const outcome = await request({visit: {...details, id, language}, host});
     if (outcome.ok) {
       return;

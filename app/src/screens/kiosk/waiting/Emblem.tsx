@@ -7,7 +7,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAppSelector} from 'store/hooks';
 import {selectKioskConfig} from 'store/kiosk/selectors';
-import {HostAvatar} from '../components/HostAvatar';
+import {HostAvatar} from './HostAvatar';
 import {Countdown} from './Countdown';
 import {counterpart, type Situation} from './wording';
 
@@ -45,7 +45,9 @@ export function Emblem({situation, now}: Props): ReactElement {
     case 'unanswered':
       return <IconDisc name="clock-outline" tone="warning" size={size} />;
     case 'unreachable':
-      return <IconDisc name="message-alert-outline" tone="danger" size={size} />;
+      return (
+        <IconDisc name="message-alert-outline" tone="danger" size={size} />
+      );
     case 'outOfTouch':
       return <IconDisc name="cloud-off-outline" tone="warning" size={size} />;
   }

@@ -11,7 +11,11 @@ interface Props {
 
 export function HostAvatar({host, size}: Props): ReactElement {
   return host ? (
-    <Avatar name={host.name} photoUrl={absoluteUrl(host.photoUrl)} size={size} />
+    <Avatar
+      name={host.name}
+      photoUrl={absoluteUrl(host.photoUrl)}
+      size={size}
+    />
   ) : (
     <Avatar name="" icon="room-service-outline" size={size} />
   );

@@ -1,0 +1,122 @@
+import type {DirectoryEntry} from '@reception/core/api/directory';
+import {IconButton} from 'components/IconButton';
+import {Stack} from 'components/Stack';
+import {Text} from 'components/Text';
+import {useIsWide} from 'components/useIsWide';
+import {usePageColumn} from 'components/usePageColumn';
+import {KioskFrame} from 'layouts/KioskFrame';
+import {type ReactElement, useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
+import {absoluteUrl} from 'services/server';
+import {useAppSelector} from 'store/hooks';
+import {selectKioskConfig} from 'store/kiosk/selectors';
+import {theme} from 'theme/theme';
+import {OfflineBanner} from '../components/OfflineBanner';
+import {useKioskNavigation} from '../navigators/routes';
+import {HostList} from '../search/HostList';
+import {HostSearchField} from '../search/HostSearchField';
+import {Greeting} from './Greeting';
+import {LanguageRow} from './LanguageRow';
+import {Shortcuts} from './Shortcuts';
+
+/** The field stays mounted as the results take the greeting's place, so no key is lost. */
+function Lobby(): ReactElement {
+  const {t} = useTranslation();
+  const {navigate} = useKioskNavigation();
+  const column = usePageColumn();
+  const isWide = useIsWide();
+  const [query, setQuery] = useState<string | null>(null);
+  const searching = query !== null;
+
+  const pick = useCallback(
+    ({id}: DirectoryEntry) => navigate('Confirm', {hostId: id}),
+    [navigate],
+  );
+  // A tap, not focus, opens the list: the Tab key must be able to pass the field.
+  const open = () => setQuery((typed) => typed ?? '');
+  const openOnTap = {onPress: open, onClick: open};
+  const close = () => {
+    Keyboard.dismiss();
+    setQuery(null);
+  };
+
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={searching && styles.fitted}
+        contentContainerStyle={[column, !searching && styles.page]}>
+        <Stack gap={isWide ? 5 : 3} style={!searching && styles.middle}>
+          {!searching && <Greeting />}
+          {!searching && (
+            <Text center variant="title" bold={false} color="white">
+              {t('kiosk.home.question')}
+            </Text>
+          )}
+          <Stack row gap={2}>
+            {searching && (
+              <IconButton
+                icon="arrow-left"
+                color="white"
+                label={t('common.back')}
+                onPress={close}
+              />
+            )}
+            <View style={styles.fill}>
+              <HostSearchField
+                {...openOnTap}
+                value={query}
+                onChange={setQuery}
+                onSubmitEditing={open}
+                style={isWide && styles.largeField}
+              />
+            </View>
+          </Stack>
+          {!searching && <Shortcuts />}
+        </Stack>
+        {!searching && <LanguageRow />}
+      </ScrollView>
+      {searching ? (
+        <View style={[column, styles.results]}>
+          <HostList
+            query={query}
+            onPick={pick}
+            onContactReception={() => navigate('Confirm', {hostId: null})}
+          />
+        </View>
+      ) : (
+        <View style={styles.corner}>
+          <IconButton
+            icon="cog-outline"
+            color="white"
+            label={t('kiosk.leave.title')}
+            onPress={() => navigate('LeaveKioskMode')}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const [brand] = useAppSelector(selectKioskConfig).subCompanies;
+  return (
+    <KioskFrame
+      scroll={false}
+      backgroundUrl={absoluteUrl(brand?.backgroundUrl)}
+      banner={<OfflineBanner />}>
+      <Lobby />
+    </KioskFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  page: {flexGrow: 1, gap: theme.space(4)},
+  fitted: {flexGrow: 0, flexShrink: 0},
+  middle: {flexGrow: 1, justifyContent: 'center'},
+  largeField: {minHeight: 80, fontSize: 28},
+  results: {flex: 1, paddingTop: 0},
+  corner: {position: 'absolute', top: 0, right: 0, opacity: 0.7},
+});
