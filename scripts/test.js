@@ -5,7 +5,13 @@ import {chromiumOnPath} from './lib/chromium.js';
 import {installDependencies} from './lib/dependencies.js';
 import {ROOT, run, runSteps, runTool} from './lib/run.js';
 
-const TYPESCRIPT_PROJECTS = ['core', 'server', 'app', 'app/tsconfig.web.json'];
+const TYPESCRIPT_PROJECTS = [
+  'core',
+  'server',
+  'app',
+  'app/tsconfig.web.json',
+  'app/web/worker',
+];
 
 const STAGES = {
   lint: (args) => run('npm', ['run', '--silent', 'lint', '--', ...args]),
