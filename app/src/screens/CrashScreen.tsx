@@ -38,7 +38,7 @@ export function CrashScreen({onRecovered}: Props): ReactElement {
   }, [isKiosk, restart]);
 
   return (
-    <KioskFrame header={{title: t('welcome.product')}}>
+    <KioskFrame header={{title: t('common.appName')}}>
       <StateMessage
         icon="alert-circle-outline"
         tone="danger"
