@@ -17,7 +17,7 @@ export interface ListRowProps {
   avatar?: AvatarProps;
   detail?: ReactNode;
   accent?: string | null;
-  chip?: ChipProps | null;
+  chip?: ChipProps | ReactElement | null;
   /** Lies outside the tappable part, so it may hold buttons of its own. */
   trailing?: ReactNode;
   /** Under the text lines. */
@@ -67,7 +67,7 @@ export function ListRow({
               </Text>
             ) : null}
           </View>
-          {chip && <Chip {...chip} />}
+          {chip && 'label' in chip ? <Chip {...chip} /> : chip}
         </View>
         {children}
       </Stack>

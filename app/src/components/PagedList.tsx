@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {theme} from 'theme/theme';
 import {Banner} from './Banner';
-import {Button} from './Button';
-import {Spinner} from './Spinner';
+import {NotLoaded} from './NotLoaded';
 import {Stack} from './Stack';
 import {StateMessage, type StateMessageProps} from './StateMessage';
 import {usePullToRefresh} from './usePullToRefresh';
@@ -40,18 +39,6 @@ export function PagedList<Item>({
   const retry = {label: t('common.retry'), onPress: onRefresh};
   const hasItems = items.length > 0;
 
-  const whenEmpty = error ? (
-    <StateMessage
-      icon="cloud-alert-outline"
-      tone="danger"
-      title={t('common.notLoaded')}
-      hint={error}>
-      <Button kind="outline" {...retry} />
-    </StateMessage>
-  ) : (
-    <StateMessage {...empty} />
-  );
-
   return (
     <FlatList
       data={items}
@@ -76,13 +63,15 @@ export function PagedList<Item>({
           </Stack>
         ) : undefined
       }
-      ListEmptyComponent={loading ? undefined : whenEmpty}
+      ListEmptyComponent={
+        loading || error ? (
+          <NotLoaded error={loading ? null : error} onRetry={onRefresh} />
+        ) : (
+          <StateMessage {...empty} />
+        )
+      }
       ListFooterComponent={
-        loading ? (
-          <View style={styles.loading}>
-            <Spinner size={32} />
-          </View>
-        ) : undefined
+        loading && hasItems ? <NotLoaded onRetry={onRefresh} /> : undefined
       }
       refreshControl={usePullToRefresh(onRefresh, loading)}
       onEndReached={
@@ -111,5 +100,4 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: large,
     borderBottomRightRadius: large,
   },
-  loading: {padding: theme.space(8)},
 });

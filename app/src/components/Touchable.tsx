@@ -15,6 +15,7 @@ export interface TouchableProps extends Pick<
   | 'aria-selected'
   | 'aria-busy'
   | 'aria-expanded'
+  | 'accessibilityState'
   | 'testID'
 > {
   onPress: () => void;

@@ -1,0 +1,68 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {SECOND_MS} from '@reception/core/time/durations';
+import {useCallback, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from 'components/Banner';
+import {PagedList} from 'components/PagedList';
+import {Page} from 'layouts/Page';
+import {selectOffline} from 'store/connection/selectors';
+import {useAppDispatch, useAppSelector, useNow} from 'store/hooks';
+import {inboxList} from 'store/inbox/lists';
+import {isAnswerable, selectUnanswered} from 'store/inbox/selectors';
+import {inboxViewed} from 'store/inbox/slice';
+import {selectPermission} from 'store/push/slice';
+import {useLiveList} from '../useLiveList';
+import {PermissionBanner} from './PermissionBanner';
+import {useOpenNotice} from './useOpenNotice';
+import {VisitRow} from './VisitRow';
+
+const DROP_OLD_EVERY_MS = 5 * SECOND_MS;
+
+function useBanner(): ReactElement | null {
+  const {t} = useTranslation();
+  const offline = useAppSelector(selectOffline);
+  const permission = useAppSelector(selectPermission);
+  if (offline) {
+    return (
+      <Banner
+        tone="danger"
+        icon="wifi-off"
+        message={t('staff.inbox.offline')}
+      />
+    );
+  }
+  return permission && permission !== 'granted' ? (
+    <PermissionBanner permission={permission} />
+  ) : null;
+}
+
+export function InboxScreen(): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const now = useNow(DROP_OLD_EVERY_MS);
+  const visits = useAppSelector(selectUnanswered);
+  const openNotice = useOpenNotice();
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(inboxViewed(true));
+      return () => dispatch(inboxViewed(false));
+    }, [dispatch]),
+  );
+
+  return (
+    <Page scroll={false}>
+      <PagedList
+        {...useLiveList(inboxList)}
+        header={useBanner()}
+        items={visits.filter((visit) => isAnswerable(visit, now))}
+        renderItem={(visit) => <VisitRow visit={visit} onOpen={openNotice} />}
+        empty={{
+          icon: 'door-open',
+          title: t('staff.inbox.empty'),
+          hint: t('staff.inbox.emptyHint'),
+        }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,42 @@
+import type {StaffVisit} from '@reception/core/api/visits';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from 'components/Card';
+import {StateMessage, type StateMessageProps} from 'components/StateMessage';
+import {useGivenReply} from './useGivenReply';
+
+/** Why a visit can no longer be answered. */
+export function OutcomeCard({visit}: {visit: StaffVisit}): ReactElement {
+  const {t} = useTranslation();
+  const reply = useGivenReply(visit);
+
+  function outcome(): StateMessageProps {
+    if (reply) {
+      return {
+        icon: 'message-check-outline',
+        tone: 'success',
+        title: t('errors.already_answered'),
+        hint: t('staff.visit.replyLine', reply),
+      };
+    }
+    return visit.state === 'cancelled'
+      ? {
+          icon: 'exit-run',
+          tone: 'neutral',
+          title: t('staff.visit.left'),
+          hint: t('errors.visit_cancelled'),
+        }
+      : {
+          icon: 'clock-alert-outline',
+          tone: 'warning',
+          title: t('staff.visit.unanswered'),
+          hint: t('errors.visit_too_old'),
+        };
+  }
+
+  return (
+    <Card flush role="alert" aria-live="polite">
+      <StateMessage {...outcome()} />
+    </Card>
+  );
+}

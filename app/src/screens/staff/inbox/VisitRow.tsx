@@ -1,0 +1,68 @@
+import type {StaffVisit} from '@reception/core/api/visits';
+import {memo, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {ListRow} from 'components/ListRow';
+import {Stack} from 'components/Stack';
+import {Text} from 'components/Text';
+import {hostOf, partyOf, visitorOf} from 'lib/visitWords';
+import {useAppSelector} from 'store/hooks';
+import {selectMe} from 'store/session/selectors';
+import {theme} from 'theme/theme';
+import {useOfficeTime} from '../useOfficeTime';
+import {ChannelMark} from './ChannelMark';
+import {channelOutcomes} from './channelOutcomes';
+import {useGivenReply} from './useGivenReply';
+import {VisitChip} from './VisitChip';
+
+interface Props {
+  visit: StaffVisit;
+  /** Without it the row is the heading of that visit's own screen. */
+  onOpen?: (visitId: string) => void;
+}
+
+function Progress({visit}: Props): ReactNode {
+  const {t} = useTranslation();
+  const reply = useGivenReply(visit);
+  if (reply) {
+    return <Text variant="detail">{t('staff.visit.replyLine', reply)}</Text>;
+  }
+  const outcomes = channelOutcomes(visit);
+  return (
+    outcomes.length > 0 && (
+      <Stack row wrap gap={0} style={styles.channels}>
+        {outcomes.map(({channel, state}) => (
+          <ChannelMark key={channel} channel={channel} state={state} />
+        ))}
+      </Stack>
+    )
+  );
+}
+
+export const VisitRow = memo(({visit, onOpen}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const myId = useAppSelector((state) => selectMe(state).id);
+  const officeTime = useOfficeTime();
+  const name = visitorOf(visit, t);
+  return (
+    <ListRow
+      testID={onOpen && 'visit-row'}
+      title={name}
+      avatar={{name, icon: visit.isGroup ? 'account-group' : undefined}}
+      detail={[partyOf(visit, t), visit.kioskName, officeTime(visit.createdAt)]
+        .filter(Boolean)
+        .join(' · ')}
+      accent={[
+        hostOf(visit, myId, t),
+        visit.escalated && t('staff.visit.triedReception'),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
+      chip={<VisitChip visit={visit} />}
+      onPress={onOpen && (() => onOpen(visit.id))}>
+      {onOpen && <Progress visit={visit} />}
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({channels: {columnGap: theme.space(3)}});

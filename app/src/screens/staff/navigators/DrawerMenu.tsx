@@ -1,0 +1,112 @@
+import type {DrawerContentComponentProps} from '@react-navigation/drawer';
+import {StackActions} from '@react-navigation/native';
+import {Fragment, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ConfirmSheet} from 'components/ConfirmSheet';
+import {Text} from 'components/Text';
+import {useAppSelector} from 'store/hooks';
+import {selectWaitingCount} from 'store/inbox/selectors';
+import {useRequest} from 'store/requests';
+import {signOut} from 'store/session/requests';
+import {theme} from 'theme/theme';
+import type {DrawerGroup} from './drawerGroups';
+import {DrawerLink} from './DrawerLink';
+import {DrawerProfile} from './DrawerProfile';
+import {INBOX_ENTRY} from './staffEntries';
+
+function SignOutLink(): ReactElement {
+  const {t} = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const [leave, leaving] = useRequest(signOut, {snackbar: true});
+  return (
+    <View style={styles.foot}>
+      <DrawerLink
+        icon="logout"
+        label={t('staff.drawer.signOut')}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmSheet
+        visible={asking}
+        busy={leaving}
+        title={t('staff.drawer.confirmSignOut')}
+        message={t('staff.drawer.signOutHint')}
+        confirmLabel={t('staff.drawer.signOut')}
+        onConfirm={() => leave()}
+        onCancel={() => setAsking(false)}
+      />
+    </View>
+  );
+}
+
+interface Props extends DrawerContentComponentProps {
+  groups: DrawerGroup[];
+}
+
+export function DrawerMenu({groups, state, navigation}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {top, bottom, left} = useSafeAreaInsets();
+  const waiting = useAppSelector(selectWaitingCount);
+  const current = state.routes[state.index]?.name;
+
+  function open(name: string): void {
+    // A second tap leads back to the top of that item's stack.
+    const stack =
+      name === current ? state.routes[state.index]?.state : undefined;
+    if (stack?.index) {
+      navigation.dispatch({...StackActions.popToTop(), target: stack.key});
+    }
+    navigation.navigate(name);
+    navigation.closeDrawer();
+  }
+
+  return (
+    <View
+      role="navigation"
+      aria-label={t('common.menu')}
+      style={[
+        styles.menu,
+        {paddingTop: top, paddingBottom: bottom, paddingLeft: left},
+      ]}>
+      <DrawerProfile />
+      <ScrollView contentContainerStyle={styles.links}>
+        {groups.map(({titleKey, entries}) => (
+          <Fragment key={titleKey ?? 'first'}>
+            {titleKey && (
+              <Text bold variant="detail" color="muted" style={styles.group}>
+                {t(titleKey)}
+              </Text>
+            )}
+            {entries.map(({name, icon, titleKey: labelKey}) => (
+              <DrawerLink
+                key={name}
+                icon={icon}
+                label={t(labelKey)}
+                selected={name === current}
+                count={name === INBOX_ENTRY.name ? waiting : 0}
+                onPress={() => open(name)}
+              />
+            ))}
+          </Fragment>
+        ))}
+      </ScrollView>
+      <SignOutLink />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: {flex: 1},
+  links: {padding: theme.space(2)},
+  group: {
+    paddingHorizontal: theme.space(3),
+    paddingTop: theme.space(4),
+    paddingBottom: theme.space(1),
+  },
+  foot: {
+    padding: theme.space(2),
+    borderTopWidth: 1,
+    borderColor: theme.colors.line,
+  },
+});

@@ -1,0 +1,26 @@
+import type {Role} from '@reception/core/api/staff';
+import type {ParseKeys} from 'i18next';
+import type {DrawerEntry} from './drawerEntry';
+import {
+  COLLEAGUES_ENTRY,
+  HISTORY_ENTRY,
+  INBOX_ENTRY,
+  MY_ENTRIES,
+} from './staffEntries';
+
+export interface DrawerGroup {
+  titleKey?: ParseKeys;
+  entries: DrawerEntry[];
+}
+
+const VISITS: DrawerGroup = {entries: [INBOX_ENTRY, HISTORY_ENTRY]};
+const DESK: DrawerGroup = {entries: [...VISITS.entries, COLLEAGUES_ENTRY]};
+const MINE: DrawerGroup = {titleKey: 'staff.drawer.mine', entries: MY_ENTRIES};
+const ADMIN: DrawerGroup = {titleKey: 'staff.drawer.admin', entries: []};
+
+/** What each role finds in the drawer. */
+export const DRAWER_GROUPS: Record<Role, DrawerGroup[]> = {
+  employee: [VISITS, MINE],
+  receptionist: [DESK, MINE],
+  admin: [DESK, ADMIN, MINE],
+};

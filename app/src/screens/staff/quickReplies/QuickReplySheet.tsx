@@ -1,0 +1,78 @@
+import {
+  MAX_REPLY_LENGTH,
+  quickReplyText,
+} from '@reception/core/api/quickReplies';
+import type {Translations} from '@reception/core/text/languages';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import * as z from 'zod';
+import {Button} from 'components/Button';
+import {DiscardSheet} from 'components/form/DiscardSheet';
+import {FormFailure} from 'components/form/FormFailure';
+import {useSchemaForm, type Refusal} from 'components/form/useSchemaForm';
+import {Sheet} from 'components/Sheet';
+import {TranslationsField} from 'components/TranslationsField';
+import {useAppSelector} from 'store/hooks';
+import type {Outcome} from 'store/requests';
+import {selectMe} from 'store/session/selectors';
+
+const schema = z.object({text: quickReplyText});
+
+interface Props {
+  title: string;
+  text: Translations;
+  saving: boolean;
+  onSave: (text: Translations) => Promise<Outcome<unknown>>;
+  onClose: () => void;
+}
+
+export function QuickReplySheet({
+  title,
+  text,
+  saving,
+  onSave,
+  onClose,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {language, organisation} = useAppSelector(selectMe);
+  const [refusal, setRefusal] = useState<Refusal | null>(null);
+  const [leaving, setLeaving] = useState(false);
+  const form = useSchemaForm(schema, {text}, refusal);
+
+  const save = form.submit(async (parsed) => {
+    const outcome = await onSave(parsed.text);
+    if (outcome.ok) {
+      onClose();
+    } else {
+      setRefusal(outcome.error);
+    }
+  });
+
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={() => (form.isDirty ? setLeaving(true) : onClose())}>
+      <TranslationsField
+        {...form.field('text')}
+        label={t('staff.quickReplies.text')}
+        hint={t('staff.quickReplies.textHint')}
+        languages={[
+          ...new Set([
+            language,
+            organisation.defaultLanguage,
+            ...organisation.languages,
+          ]),
+        ]}
+        maxLength={MAX_REPLY_LENGTH}
+      />
+      <FormFailure form={form} />
+      <Button label={t('common.save')} busy={saving} onPress={save} />
+      <DiscardSheet
+        visible={leaving}
+        onDiscard={onClose}
+        onStay={() => setLeaving(false)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,72 @@
+import type {Staff} from '@reception/core/api/staff';
+import {fullName} from '@reception/core/text/names';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from 'components/ListRow';
+import {PagedList} from 'components/PagedList';
+import {SearchField} from 'components/SearchField';
+import {Page} from 'layouts/Page';
+import {absoluteUrl} from 'services/server';
+import {useAppDispatch, useAppSelector} from 'store/hooks';
+import {colleagueList} from 'store/people/sagas';
+import {useLiveList} from '../useLiveList';
+import {useOfficeTime} from '../useOfficeTime';
+import {presenceChip} from './presenceChip';
+import type {ColleagueScreenProps} from './routes';
+
+function ColleagueRow({
+  person,
+  onPress,
+}: {
+  person: Staff;
+  onPress: () => void;
+}): ReactElement {
+  const {t} = useTranslation();
+  const officeTime = useOfficeTime();
+  const name = fullName(person);
+  return (
+    <ListRow
+      testID="colleague-row"
+      title={name}
+      avatar={{name, photoUrl: absoluteUrl(person.photoUrl)}}
+      detail={[person.departmentName, person.subCompanyName]
+        .filter(Boolean)
+        .join(' · ')}
+      accent={
+        person.statusUntil &&
+        t('staff.status.untilTime', {time: officeTime(person.statusUntil)})
+      }
+      chip={presenceChip(person, t)}
+      onPress={onPress}
+    />
+  );
+}
+
+export function ColleaguesScreen({
+  navigation,
+}: ColleagueScreenProps<'Colleagues'>): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {query} = useAppSelector(colleagueList.select);
+  return (
+    <Page scroll={false}>
+      <PagedList
+        {...useLiveList(colleagueList)}
+        header={
+          <SearchField
+            label={t('staff.colleagues.search')}
+            value={query}
+            onChange={(text) => dispatch(colleagueList.searched(text))}
+          />
+        }
+        renderItem={(person) => (
+          <ColleagueRow
+            person={person}
+            onPress={() => navigation.navigate('Colleague', {id: person.id})}
+          />
+        )}
+        empty={{icon: 'account-search-outline', title: t('common.noMatches')}}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,9 @@
+import type {StackScreenProps} from '@react-navigation/stack';
+
+export type ColleagueRoutes = {
+  Colleagues: undefined;
+  Colleague: {id: string};
+};
+
+export type ColleagueScreenProps<Name extends keyof ColleagueRoutes> =
+  StackScreenProps<ColleagueRoutes, Name>;

@@ -1,0 +1,80 @@
+import {
+  visitApi,
+  type Reply,
+  type StaffVisit,
+} from '@reception/core/api/visits';
+import {isApiError} from 'services/apiError';
+import {staffEvents} from 'store/connection/events';
+import {connected} from 'store/connection/slice';
+import {callApi, keepAlive} from 'store/effects';
+import {historyList, inboxList} from 'store/inbox/lists';
+import {
+  noticeNotLoaded,
+  noticeOpened,
+  selectOpenNotice,
+  visitHeard,
+} from 'store/inbox/slice';
+import {quickRepliesWanted} from 'store/quickReplies/slice';
+import {createRequest, serve} from 'store/requests';
+import {
+  put,
+  select,
+  takeEvery,
+  takeLatest,
+  type SagaGenerator,
+} from 'typed-redux-saga';
+
+export const sendReply = createRequest<{visitId: string; reply: Reply}>(
+  'inbox/sendReply',
+);
+
+export function* inboxSaga(): SagaGenerator<void> {
+  yield* keepAlive(inboxList.saga);
+  yield* keepAlive(historyList.saga);
+  for (const event of [staffEvents.noticeNew, staffEvents.visitUpdated]) {
+    yield* takeEvery(event, function* ({payload}) {
+      yield* put(visitHeard(payload));
+    });
+  }
+  yield* takeEvery(visitHeard, function* ({payload}) {
+    yield* put(inboxList.changed({items: [payload]}));
+    yield* put(historyList.changed({items: [payload]}));
+  });
+  yield* takeLatest([noticeOpened, connected], fetchOpenNotice);
+  yield* serve(sendReply, answer);
+  yield* put(inboxList.refreshed());
+}
+
+function* fetchOpenNotice() {
+  const open = yield* select(selectOpenNotice);
+  if (!open) {
+    return;
+  }
+  try {
+    const visit = yield* callApi(visitApi.get, {params: {id: open.visitId}});
+    yield* put(visitHeard(visit as StaffVisit));
+  } catch (error) {
+    if (!isApiError(error)) {
+      throw error;
+    }
+    yield* put(noticeNotLoaded(error.code));
+  }
+}
+
+function* answer({visitId, reply}: {visitId: string; reply: Reply}) {
+  try {
+    const visit = yield* callApi(visitApi.reply, {
+      params: {id: visitId},
+      body: reply,
+    });
+    yield* put(visitHeard(visit));
+  } catch (error) {
+    if (isApiError(error, 'unknown_quick_reply')) {
+      yield* put(quickRepliesWanted());
+    } else if (isApiError(error, 'already_answered', 'visit_cancelled')) {
+      // The refusal is shown with who answered, and what.
+      yield* fetchOpenNotice();
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,70 @@
+import type {StaffVisit} from '@reception/core/api/visits';
+import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {ApiErrorCode} from 'services/apiError';
+import {rootReducer} from 'store/rootReducer';
+import {sessionEnded} from 'store/session/slice';
+
+/** The notice whose screen is open. */
+interface OpenNotice {
+  visitId: string;
+  visit: StaffVisit | null;
+  error: ApiErrorCode | null;
+}
+
+interface InboxState {
+  inView: boolean;
+  open: OpenNotice | null;
+}
+
+const initialState: InboxState = {inView: false, open: null};
+
+/** A visit arrived, by an event or as an answer. */
+export const visitHeard = createAction<StaffVisit>('inbox/visitHeard');
+
+/** A slow answer must not undo what an event has told. */
+export function newerVisit(
+  held: StaffVisit | null,
+  arrived: StaffVisit,
+): StaffVisit {
+  return held && held.version > arrived.version ? held : arrived;
+}
+
+const slice = createSlice({
+  name: 'inbox',
+  initialState,
+  reducers: {
+    inboxViewed(state, {payload}: PayloadAction<boolean>) {
+      state.inView = payload;
+    },
+    noticeOpened(state, {payload: visitId}: PayloadAction<string>) {
+      const visit = state.open?.visitId === visitId ? state.open.visit : null;
+      state.open = {visitId, visit, error: null};
+    },
+    noticeNotLoaded({open}, {payload}: PayloadAction<ApiErrorCode>) {
+      if (open) {
+        open.error = payload;
+      }
+    },
+    noticeClosed(state, {payload: visitId}: PayloadAction<string>) {
+      if (state.open?.visitId === visitId) {
+        state.open = null;
+      }
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(visitHeard, ({open}, {payload}) => {
+        if (open?.visitId === payload.id) {
+          open.visit = newerVisit(open.visit, payload);
+        }
+      })
+      .addCase(sessionEnded, () => initialState),
+  selectors: {
+    selectInboxInView: ({inView}) => inView,
+    selectOpenNotice: ({open}) => open,
+  },
+}).injectInto(rootReducer);
+
+export const {inboxViewed, noticeOpened, noticeNotLoaded, noticeClosed} =
+  slice.actions;
+export const {selectInboxInView, selectOpenNotice} = slice.selectors;

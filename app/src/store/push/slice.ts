@@ -1,0 +1,24 @@
+import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {NotificationPermission} from 'lib/notification';
+import {rootReducer} from 'store/rootReducer';
+
+const initialState: {permission: NotificationPermission | null} = {
+  permission: null,
+};
+
+const slice = createSlice({
+  name: 'push',
+  initialState,
+  reducers: {
+    permissionRead: (
+      _,
+      {payload}: PayloadAction<NotificationPermission | null>,
+    ) => ({permission: payload}),
+  },
+  selectors: {selectPermission: ({permission}) => permission},
+}).injectInto(rootReducer);
+
+export const {permissionRead} = slice.actions;
+export const {selectPermission} = slice.selectors;
+
+export const permissionWanted = createAction('push/permissionWanted');
