@@ -6,7 +6,8 @@ import {text as readText} from 'node:stream/consumers';
  * An HTTP SMS gateway on loopback that records what it is asked. `env` points
  * the reception server at it; `messages` collects `{to, text, coding,
  * failedUrl, link}` and `requests` the raw requests. It answers 202, or what
- * `answerWith(async (message) => status)` gives; after `hang()`, nothing.
+ * `answerWith(async (message) => status or [status, body])` gives;
+ * after `hang()`, nothing.
  */
 export async function startGateway() {
   const messages = [];
@@ -19,8 +20,10 @@ export async function startGateway() {
     const query = Object.fromEntries(new URL(url, origin).searchParams);
     const message = {...query, link: query.text?.match(/https?:\S+$/)?.[0]};
     messages.push(message);
-    const status = await answer(message);
-    response.writeHead(status).end(status < 300 ? 'Queued' : 'Not taken');
+    const [status, said] = [await answer(message)].flat();
+    response
+      .writeHead(status)
+      .end(said ?? (status < 300 ? 'Queued' : 'Not taken'));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const origin = `http://127.0.0.1:${server.address().port}`;
