@@ -1,8 +1,6 @@
 import {compose} from './fold';
 import {spellings, tidyGaps, withoutApostrophes} from './words';
 
-export const MAX_QUERY_LENGTH = 100;
-
 /** One way to read what was typed. A person is found if any reading finds them. */
 export interface Reading {
   /** Folded words with one space between them. */

@@ -21,8 +21,17 @@ type Rank = <Person>(lists: Lists<Person>, reading: Reading) => Scan<Person>[];
 const isListed = ({words, phrase}: Reading): boolean =>
   words.length === 1 && phrase.length <= PREFIX_LENGTH;
 
-function cheapest(words: string[], cost: (word: string) => number): string {
-  return words.reduce((best, word) => (cost(word) < cost(best) ? word : best));
+function rarestOf(words: string[], count: (word: string) => number): string {
+  let rarest = '';
+  let fewest = Infinity;
+  for (const word of words) {
+    const people = count(word);
+    if (people < fewest) {
+      rarest = word;
+      fewest = people;
+    }
+  }
+  return rarest;
 }
 
 function hasEveryWord(
@@ -65,8 +74,9 @@ const nameMatches: Rank = ({names}, reading) => {
   if (isListed(reading)) {
     return [{list: names.get(phrase)}];
   }
-  const rarest = cheapest(words, (word) => names.get(word).length);
-  return [{list: names.get(rarest), test: hasEveryWord(words, false)}];
+  const rarest = rarestOf(words, (word) => names.get(word).length);
+  const list = names.get(rarest);
+  return list.length > 0 ? [{list, test: hasEveryWord(words, false)}] : [];
 };
 
 const departmentMatches: Rank = ({names, departments}, reading) => {
@@ -77,12 +87,15 @@ const departmentMatches: Rank = ({names, departments}, reading) => {
   if (words.every((word) => departments.get(word).length === 0)) {
     return [];
   }
-  const rarest = cheapest(
+  const rarest = rarestOf(
     words,
     (word) => names.get(word).length + departments.get(word).length,
   );
   const test = hasEveryWord(words, true);
-  return [names, departments].map((lists) => ({list: lists.get(rarest), test}));
+  return [
+    {list: names.get(rarest), test},
+    {list: departments.get(rarest), test},
+  ];
 };
 
 /** Best first. A rank may offer people of an earlier one again. */
