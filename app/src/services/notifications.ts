@@ -53,7 +53,11 @@ export const notifications: Notifications = {
       title: asPlainText(title),
       body: asPlainText(body),
       data: visitId ? {visitId} : {},
-      android: {channelId: CHANNEL_ID, pressAction: {id: 'default'}},
+      android: {
+        channelId: CHANNEL_ID,
+        smallIcon: 'ic_notification',
+        pressAction: {id: 'default'},
+      },
       ios: {sound: 'default'},
     });
     return true;

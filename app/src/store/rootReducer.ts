@@ -6,7 +6,10 @@ import {kioskSlice} from 'store/kiosk/slice';
 import {sessionSlice} from 'store/session/slice';
 import {visitSlice} from 'store/visit/slice';
 
-/** Code that loads later adds its slice with `slice.injectInto(rootReducer)`. */
+/** Code that loads later declares its state here, and calls `slice.injectInto(rootReducer)`. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface LateSlices {}
+
 export const rootReducer = combineSlices(
   connectionSlice,
   directorySlice,
@@ -14,6 +17,6 @@ export const rootReducer = combineSlices(
   kioskSlice,
   sessionSlice,
   visitSlice,
-);
+).withLazyLoadedSlices<LateSlices>();
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -16,6 +16,12 @@ interface InboxState {
   open: OpenNotice | null;
 }
 
+declare module 'store/rootReducer' {
+  interface LateSlices {
+    inbox: InboxState;
+  }
+}
+
 const initialState: InboxState = {inView: false, open: null};
 
 /** A visit arrived, by an event or as an answer. */

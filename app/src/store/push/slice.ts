@@ -2,7 +2,18 @@ import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {NotificationPermission} from 'lib/notification';
 import {rootReducer} from 'store/rootReducer';
 
-const initialState: {permission: NotificationPermission | null} = {
+interface PushState {
+  /** `null` until it has been read. */
+  permission: NotificationPermission | null;
+}
+
+declare module 'store/rootReducer' {
+  interface LateSlices {
+    push: PushState;
+  }
+}
+
+const initialState: PushState = {
   permission: null,
 };
 

@@ -10,6 +10,12 @@ interface QuickRepliesState {
   error: ApiErrorCode | null;
 }
 
+declare module 'store/rootReducer' {
+  interface LateSlices {
+    quickReplies: QuickRepliesState;
+  }
+}
+
 const initialState: QuickRepliesState = {items: null, error: null};
 
 const slice = createSlice({
