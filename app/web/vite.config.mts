@@ -29,7 +29,9 @@ export default defineConfig(({mode}) => ({
       // The default entry bundles the whole font.
       {
         find: /^@react-native-vector-icons\/material-design-icons$/,
-        replacement: '$&/static',
+        replacement: resolve(
+          '@react-native-vector-icons/material-design-icons/static',
+        ),
       },
       {
         find: /^(components|images|layouts|lib|screens|services|store|theme)\//,

@@ -19,7 +19,7 @@ export function Arches(): ReactElement {
       height="100%"
       viewBox={`0 0 ${SIDE} ${SIDE}`}
       preserveAspectRatio="xMidYMin slice"
-      style={StyleSheet.absoluteFill}>
+      style={[StyleSheet.absoluteFill]}>
       <Rect width={SIDE} height={SIDE} fill={theme.colors.brandDeep} />
       {RADII.map((radius, index) => (
         <Path

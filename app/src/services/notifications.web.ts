@@ -42,6 +42,7 @@ export const notifications: Notifications = {
       tag: id,
       renotify: true,
       requireInteraction: true,
+      icon: '/icons/192.png',
       body,
       data: {visitId},
     };
@@ -57,8 +58,8 @@ export const notifications: Notifications = {
       return () => {};
     }
     const hear = ({data}: MessageEvent): void => {
-      if (data?.type === 'notification.tapped') {
-        listener(data.visitId);
+      if (data?.type === 'notification.click') {
+        listener(data.data.visitId);
       }
     };
     navigator.serviceWorker.addEventListener('message', hear);
