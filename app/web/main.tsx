@@ -1,3 +1,5 @@
+import './noEval';
+import './spaceKey';
 import {AppRegistry, type RootTag} from 'react-native';
 import {App} from '../src/App';
 

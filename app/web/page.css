@@ -29,3 +29,9 @@ input,
 textarea {
   outline: none;
 }
+
+/* A closed drawer is only off screen. Once it has slid away, Tab must skip it. */
+nav[aria-hidden='true'] {
+  visibility: hidden;
+  transition: visibility 0s 0.3s;
+}

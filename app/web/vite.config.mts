@@ -47,6 +47,6 @@ export default defineConfig(({mode}) => ({
     emptyOutDir: true,
     reportCompressedSize: false,
     chunkSizeWarningLimit: 2000,
-    rolldownOptions: {moduleTypes},
+    rolldownOptions: {moduleTypes, checks: {moduleLevelDirective: false}},
   },
 }));

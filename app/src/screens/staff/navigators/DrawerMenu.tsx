@@ -1,4 +1,7 @@
-import type {DrawerContentComponentProps} from '@react-navigation/drawer';
+import {
+  useDrawerStatus,
+  type DrawerContentComponentProps,
+} from '@react-navigation/drawer';
 import {StackActions} from '@react-navigation/native';
 import {Fragment, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,6 +9,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {Text} from 'components/Text';
+import {useIsWide} from 'components/useIsWide';
 import {useAppSelector} from 'store/hooks';
 import {selectWaitingCount} from 'store/inbox/selectors';
 import {useRequest} from 'store/requests';
@@ -47,6 +51,8 @@ interface Props extends DrawerContentComponentProps {
 export function DrawerMenu({groups, state, navigation}: Props): ReactElement {
   const {t} = useTranslation();
   const {top, bottom, left} = useSafeAreaInsets();
+  const isFixed = useIsWide();
+  const isOpen = useDrawerStatus() === 'open';
   const waiting = useAppSelector(selectWaitingCount);
   const current = state.routes[state.index]?.name;
 
@@ -64,6 +70,7 @@ export function DrawerMenu({groups, state, navigation}: Props): ReactElement {
   return (
     <View
       role="navigation"
+      aria-hidden={!isFixed && !isOpen}
       aria-label={t('common.menu')}
       style={[
         styles.menu,
