@@ -3,7 +3,11 @@ import {ConfirmSheet} from 'components/ConfirmSheet';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-export function CancelVisit({onConfirm}: {onConfirm: () => void}): ReactElement {
+export function CancelVisit({
+  onConfirm,
+}: {
+  onConfirm: () => void;
+}): ReactElement {
   const {t} = useTranslation();
   const [asking, setAsking] = useState(false);
   return (
@@ -18,7 +22,7 @@ export function CancelVisit({onConfirm}: {onConfirm: () => void}): ReactElement 
         danger
         title={t('kiosk.waiting.cancelTitle')}
         message={t('kiosk.waiting.cancelMessage')}
-        confirmLabel={t('kiosk.waiting.cancel')}
+        confirmLabel={t('kiosk.waiting.cancelConfirm')}
         cancelLabel={t('kiosk.waiting.keepWaiting')}
         onConfirm={onConfirm}
         onCancel={() => setAsking(false)}

@@ -1,0 +1,140 @@
+import {visitApi} from '@reception/core/api/visits';
+import {act, screen} from '@testing-library/react-native';
+import {pass} from '../../support/app';
+import {person} from '../../support/records';
+import {NO_ANSWER, refuse} from '../../support/standIn';
+import {
+  chooseHost,
+  openLobby,
+  press,
+  sendNotice,
+  type,
+} from '../../support/visitor';
+
+const sentTo = ({server}) =>
+  server.calls(visitApi.create).map(({body}) => body);
+
+test('a name that is too short is refused at its field', async () => {
+  const lobby = await openLobby();
+  await chooseHost();
+  await type('Your name', ' M ');
+  await press('Send');
+  expect(screen.getByText('Use at least 2 characters.')).toBeOnTheScreen();
+  expect(sentTo(lobby)).toEqual([]);
+});
+
+test('"Contact reception" sends a visit with no host', async () => {
+  const lobby = await openLobby();
+  await press('Contact reception');
+  await type('Your name', 'Maja Holm');
+  await press('Send');
+  expect(sentTo(lobby)).toMatchObject([{hostId: null, partySize: 1}]);
+});
+
+test('a group has a name, 2 to 50 people and a host', async () => {
+  const lobby = await openLobby();
+  await press('Group visit');
+  await type('Group name', 'Class 9B');
+  for (const [size, problem] of [
+    ['1', 'Enter 2 or more.'],
+    ['51', 'Enter 50 or less.'],
+  ]) {
+    await type('Number of people', size);
+    await press('Choose host');
+    expect(screen.getByText(problem)).toBeOnTheScreen();
+  }
+  await type('Number of people', '24');
+  await press('Choose host');
+  await chooseHost();
+  await press('Send');
+  expect(sentTo(lobby)).toMatchObject([
+    {visitorName: 'Class 9B', partySize: 24, isGroup: true, hostId: 'anna'},
+  ]);
+});
+
+describe('asked to wait', () => {
+  let lobby;
+  beforeEach(async () => {
+    lobby = await openLobby();
+    lobby.server.on(visitApi.create, refuse('too_soon', {retryAfterSec: 4}));
+    await sendNotice();
+    lobby.server.on(visitApi.create, lobby.create);
+  });
+
+  test('the kiosk counts the seconds and sends the form as it then stands', async () => {
+    await pass(1000);
+    expect(screen.getByText('Sending in 3 s…')).toBeOnTheScreen();
+    await type('Company (optional)', 'Holm AB');
+    await pass(3000);
+    expect(screen.getByText('Notifying Anna Berg…')).toBeOnTheScreen();
+    expect(sentTo(lobby)).toMatchObject([
+      {company: null},
+      {company: 'Holm AB'},
+    ]);
+  });
+
+  test('it sends nothing for a visitor who goes back', async () => {
+    await press('Back');
+    await pass(10_000);
+    expect(sentTo(lobby)).toHaveLength(1);
+  });
+});
+
+describe('when the answer to Send is lost', () => {
+  let lobby;
+  beforeEach(async () => {
+    lobby = await openLobby();
+    lobby.server.on(visitApi.create, (request) => {
+      lobby.create(request);
+      return NO_ANSWER;
+    });
+    await sendNotice();
+  });
+
+  test('the form stays, and a second try has the same id', async () => {
+    expect(screen.getByText(/No connection/)).toBeOnTheScreen();
+    await press('Send');
+    const [first, second] = sentTo(lobby);
+    expect(second).toEqual(first);
+  });
+
+  test('the kiosk finds out by itself that the notice went', async () => {
+    await pass(3000);
+    expect(screen.getByText('Notifying Anna Berg…')).toBeOnTheScreen();
+  });
+
+  test('a visitor who gives up cancels it', async () => {
+    await press('Back');
+    await pass(2000);
+    expect(lobby.visit.state).toBe('cancelled');
+  });
+});
+
+test('offline, the fields stay editable and Send is off', async () => {
+  const lobby = await openLobby();
+  await chooseHost();
+  await act(async () => lobby.server.closeSockets());
+  await type('Your name', 'Maja Holm');
+  expect(screen.getByTestId('send')).toBeDisabled();
+  await pass(2000);
+  await press('Send');
+  expect(sentTo(lobby)).toMatchObject([{visitorName: 'Maja Holm'}]);
+});
+
+test('a host who cannot be notified again leads to reception, with the name kept', async () => {
+  const lobby = await openLobby();
+  lobby.server.on(visitApi.create, refuse('host_limit', {retryAfterSec: 900}));
+  await sendNotice();
+  await press('Contact reception');
+  await press('Send');
+  expect(sentTo(lobby)[1]).toMatchObject({
+    hostId: null,
+    visitorName: 'Maja Holm',
+  });
+});
+
+test('a host on holiday brings a warning', async () => {
+  await openLobby({staff: [person({status: 'holiday'})]});
+  await chooseHost();
+  expect(screen.getByText(/Anna Berg is on holiday/)).toBeOnTheScreen();
+});
