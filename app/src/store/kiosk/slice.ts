@@ -31,6 +31,7 @@ export const kioskSlice = createSlice({
     },
     languagePicked(state, {payload}: PayloadAction<Language>) {
       state.language = payload;
+      state.resting = false;
     },
     /** A touch or a key. */
     used(state) {
