@@ -15,6 +15,8 @@ interface Paint {
 
 const KINDS = {
   main: {ink: 'white', fill: 'action'},
+  /** One of several equal main actions. */
+  tonal: {ink: 'action', fill: 'actionTint', edge: 'action'},
   outline: {ink: 'text', fill: 'card', edge: 'outline'},
   text: {ink: 'brandDeep', fill: 'clear'},
   danger: {ink: 'white', fill: 'danger'},

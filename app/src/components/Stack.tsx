@@ -21,11 +21,12 @@ export function Stack({
   ...rest
 }: Props): ReactElement {
   const scale = useScale();
+  const distance = gap === undefined ? scale.gap : theme.space(gap);
   return (
     <View
       {...rest}
       style={[
-        {gap: gap === undefined ? scale.gap : theme.space(gap)},
+        {rowGap: distance, columnGap: distance},
         row && styles.row,
         wrap && styles.wrap,
         center && styles.center,

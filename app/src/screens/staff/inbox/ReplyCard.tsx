@@ -60,6 +60,7 @@ export function ReplyCard({refusal, onReply}: Props): ReactElement {
         {items?.map(({id, text}) => (
           <Button
             key={id}
+            kind="tonal"
             label={read(text)}
             busy={sending?.quickReplyId === id}
             onPress={() => send({quickReplyId: id})}

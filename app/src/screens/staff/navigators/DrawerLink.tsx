@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Icon, type IconName} from 'components/Icon';
 import {useScale} from 'components/scale';
@@ -10,7 +10,7 @@ interface Props {
   label: string;
   icon: IconName;
   selected?: boolean;
-  count?: number;
+  badge?: ReactNode;
   onPress: () => void;
 }
 
@@ -18,7 +18,7 @@ export function DrawerLink({
   label,
   icon,
   selected,
-  count,
+  badge,
   onPress,
 }: Props): ReactElement {
   const {target} = useScale();
@@ -35,11 +35,7 @@ export function DrawerLink({
         style={styles.label}>
         {label}
       </Text>
-      {count ? (
-        <Text bold center variant="detail" color="white" style={styles.count}>
-          {count}
-        </Text>
-      ) : null}
+      {badge}
     </Touchable>
   );
 }
@@ -54,12 +50,4 @@ const styles = StyleSheet.create({
   },
   selected: {backgroundColor: theme.colors.brandTint},
   label: {flex: 1},
-  count: {
-    minWidth: theme.space(6),
-    paddingHorizontal: theme.space(1.5),
-    paddingVertical: theme.space(0.5),
-    borderRadius: theme.space(3),
-    overflow: 'hidden',
-    backgroundColor: theme.colors.brand,
-  },
 });

@@ -10,8 +10,6 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {Text} from 'components/Text';
 import {useIsWide} from 'components/useIsWide';
-import {useAppSelector} from 'store/hooks';
-import {selectWaitingCount} from 'store/inbox/selectors';
 import {useRequest} from 'store/requests';
 import {signOut} from 'store/session/requests';
 import {theme} from 'theme/theme';
@@ -19,6 +17,7 @@ import type {DrawerGroup} from './drawerGroups';
 import {DrawerLink} from './DrawerLink';
 import {DrawerProfile} from './DrawerProfile';
 import {INBOX_ENTRY} from './staffEntries';
+import {WaitingBadge} from './WaitingBadge';
 
 function SignOutLink(): ReactElement {
   const {t} = useTranslation();
@@ -53,7 +52,6 @@ export function DrawerMenu({groups, state, navigation}: Props): ReactElement {
   const {top, bottom, left} = useSafeAreaInsets();
   const isFixed = useIsWide();
   const isOpen = useDrawerStatus() === 'open';
-  const waiting = useAppSelector(selectWaitingCount);
   const current = state.routes[state.index]?.name;
 
   function open(name: string): void {
@@ -91,7 +89,7 @@ export function DrawerMenu({groups, state, navigation}: Props): ReactElement {
                 icon={icon}
                 label={t(labelKey)}
                 selected={name === current}
-                count={name === INBOX_ENTRY.name ? waiting : 0}
+                badge={name === INBOX_ENTRY.name && <WaitingBadge />}
                 onPress={() => open(name)}
               />
             ))}

@@ -5,9 +5,11 @@ import type {
 } from '@react-navigation/stack';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {IconButton} from 'components/IconButton';
 import {useIsWide} from 'components/useIsWide';
 import {HeaderBar} from 'layouts/HeaderBar';
+import {WaitingBadge} from './WaitingBadge';
 
 function StaffHeader({
   navigation,
@@ -17,12 +19,15 @@ function StaffHeader({
   const {t} = useTranslation();
   const isDrawerFixed = useIsWide();
   const menu = isDrawerFixed ? null : (
-    <IconButton
-      icon="menu"
-      color="white"
-      label={t('common.menu')}
-      onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
-    />
+    <View>
+      <IconButton
+        icon="menu"
+        color="white"
+        label={t('common.menu')}
+        onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+      />
+      <WaitingBadge style={styles.badge} />
+    </View>
   );
   return (
     <HeaderBar
@@ -51,3 +56,7 @@ export const stackOptions: StackNavigationOptions = {
   // Without it a browser scrolls the whole page, and the main button with it.
   cardStyle: {flex: 1},
 };
+
+const styles = StyleSheet.create({
+  badge: {position: 'absolute', top: 0, right: 0},
+});

@@ -90,7 +90,6 @@ export function StatusEditor({person}: {person: Staff}): ReactElement {
       <Card>
         <Choice
           {...form.field('status')}
-          column
           label={t('staff.status.label')}
           options={statuses.options.map((value) => ({
             value,
