@@ -36,6 +36,8 @@ export function KioskMode(): ReactElement {
       <KioskNavigator
         key={visitId ?? visitorNumber}
         first={visitId ? 'Waiting' : 'Home'}
+        // A phone's screen reader opens screens without any touch.
+        onNavigate={noteUse}
       />
     </ActivityWatcher>
   );

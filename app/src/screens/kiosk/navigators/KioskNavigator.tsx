@@ -12,14 +12,18 @@ import type {KioskRoutes} from './routes';
 
 const {Navigator, Screen} = createStackNavigator<KioskRoutes>();
 
-export function KioskNavigator({
-  first,
-}: {
+interface Props {
   first: 'Home' | 'Waiting';
-}): ReactElement {
+  onNavigate: () => void;
+}
+
+export function KioskNavigator({first, onNavigate}: Props): ReactElement {
   return (
     <NavigationRoot>
-      <Navigator initialRouteName={first} screenOptions={HEADERLESS_STACK}>
+      <Navigator
+        initialRouteName={first}
+        screenOptions={HEADERLESS_STACK}
+        screenListeners={{blur: onNavigate}}>
         <Screen name="Home" component={HomeScreen} />
         <Screen name="Confirm" component={ConfirmScreen} />
         <Screen name="Group" component={GroupScreen} />
