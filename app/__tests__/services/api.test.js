@@ -5,6 +5,7 @@ import {getGenericPassword} from 'react-native-keychain';
 import {request} from 'services/api';
 import {
   forgetCredentials,
+  keepKioskToken,
   keepStaffTokens,
   latestRefreshToken,
   onRevoked,
@@ -75,6 +76,13 @@ test('a refused refresh ends the session', async () => {
     code: 'unauthenticated',
   });
   expect(revoked).toHaveBeenCalled();
+});
+
+test("a kiosk whose token is refused does not take up another tab's sign-in", async () => {
+  await keepKioskToken('kiosk-token');
+  await expect(request(accountApi.me)).rejects.toThrow();
+  expect(server.calls(accountApi.refresh)).toEqual([]);
+  await forgetCredentials('kiosk');
 });
 
 test('a refresh that is answered after sign-out does not sign in again', async () => {

@@ -27,7 +27,7 @@ export class StandIn {
 
   constructor() {
     axios.defaults.adapter = (config) => this.#answer(config);
-    global.WebSocket = this.#socketClass();
+    global.WebSocket = StandIn.#socketClass(this);
   }
 
   /** `handler` is the response, or a function from the request to it. */
@@ -91,8 +91,7 @@ export class StandIn {
     return {status: 200, headers: {}, config, data: JSON.stringify(data)};
   }
 
-  #socketClass() {
-    const server = this;
+  static #socketClass(server) {
     const ANSWERS = {auth: 'ready', ping: 'pong'};
     return class {
       sent = [];

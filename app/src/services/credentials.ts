@@ -7,6 +7,7 @@ const KIOSK_TOKEN_KEY = 'kioskToken';
 export type Holder = 'kiosk' | 'staff';
 
 let bearer: string | undefined;
+let isKiosk = false;
 let session = 0;
 const revocationListeners = new Set<() => void>();
 
@@ -22,6 +23,7 @@ export function sessionNumber(): number {
 /** Takes up the stored token, and says whose it is. */
 export async function loadCredentials(): Promise<Holder | null> {
   const kioskToken = await deviceStorage.getItem(KIOSK_TOKEN_KEY);
+  isKiosk = Boolean(kioskToken);
   if (kioskToken) {
     bearer = kioskToken;
     return 'kiosk';
@@ -33,16 +35,18 @@ export async function loadCredentials(): Promise<Holder | null> {
 export async function keepKioskToken(token: string): Promise<void> {
   await deviceStorage.setItem(KIOSK_TOKEN_KEY, token);
   bearer = token;
+  isKiosk = true;
 }
 
 export async function keepStaffTokens(tokens: Tokens): Promise<void> {
   await writeSecret(JSON.stringify(tokens));
   bearer = tokens.accessToken;
+  isKiosk = false;
 }
 
-/** Read anew each time, since another browser tab may have rotated it. */
+/** Read anew each time, since another browser tab may have rotated it. A kiosk never borrows one. */
 export async function latestRefreshToken(): Promise<string | undefined> {
-  return (await readStaffTokens())?.refreshToken;
+  return isKiosk ? undefined : (await readStaffTokens())?.refreshToken;
 }
 
 export async function forgetCredentials(holder: Holder): Promise<void> {

@@ -21,6 +21,7 @@ export const directoryStorage = open('directory');
 export interface Remembered<Value> {
   read(): Promise<Value | null>;
   write(value: Value): Promise<void>;
+  forget(): Promise<void>;
 }
 
 /** One typed value that lasts as long as the session. */
@@ -29,5 +30,6 @@ export function remembered<Value>(key: string): Remembered<Value> {
     read: async () =>
       JSON.parse((await sessionStorage.getItem(key)) ?? 'null') as Value | null,
     write: (value) => sessionStorage.setItem(key, JSON.stringify(value)),
+    forget: () => sessionStorage.removeItem(key),
   };
 }

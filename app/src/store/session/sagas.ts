@@ -105,8 +105,13 @@ export function* signOutOnServer(): SagaGenerator<void> {
 
 export function* forgetSession(holder: Holder): SagaGenerator<void> {
   yield* bestEffort(() => forgetCredentials(holder));
-  yield* bestEffort(() => sessionStorage.clear());
-  yield* bestEffort(() => directoryStorage.clear());
+  if (holder === 'staff') {
+    // No more than this: another tab of the browser may just have become a kiosk.
+    yield* bestEffort(rememberedMe.forget);
+  } else {
+    yield* bestEffort(() => sessionStorage.clear());
+    yield* bestEffort(() => directoryStorage.clear());
+  }
 }
 
 function* endSession() {

@@ -64,7 +64,6 @@ function* startKiosk(code: string) {
 }
 
 function* startStaff(tokens: Tokens) {
-  yield* forgetSession('staff');
   yield* call(keepStaffTokens, tokens);
   const me = yield* callApi(accountApi.me);
   followServerTime(me.serverTime);

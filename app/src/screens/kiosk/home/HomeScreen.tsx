@@ -78,7 +78,7 @@ function Lobby(): ReactElement {
         {!searching && <LanguageRow />}
       </ScrollView>
       {searching ? (
-        <View style={[{...column, paddingTop: 0}, styles.fill]}>
+        <View style={StyleSheet.flatten([column, styles.results])}>
           <HostList
             query={query}
             onPick={pick}
@@ -117,5 +117,6 @@ const styles = StyleSheet.create({
   fitted: {flexGrow: 0, flexShrink: 0},
   middle: {flexGrow: 1, justifyContent: 'center'},
   largeField: {minHeight: 80, fontSize: 28},
+  results: {flex: 1, paddingTop: 0},
   corner: {position: 'absolute', top: 0, right: 0, opacity: 0.7},
 });
