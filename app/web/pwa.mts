@@ -3,10 +3,12 @@ import sharp from 'sharp';
 import type {Plugin, PluginOption} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
 import common from '../../core/src/locales/en/common.json' with {type: 'json'};
-import {theme} from '../src/theme/theme.ts';
 
 /** Before compression. Workbox would refuse the app's script at 2 MB. */
 const LARGEST_FILE_BYTES = 8 * 1024 * 1024;
+// As in src/theme, which Node cannot load as a module.
+const BRAND = '#C2500A';
+const GROUND = '#F5F5F4';
 const ICON_SIDES = [192, 512];
 const iconPath = (side: number): string => `icons/${side}.png`;
 
@@ -27,7 +29,7 @@ function homeScreenIcons(): Plugin {
       for (const side of ICON_SIDES) {
         const source = await sharp(mark)
           .resize(side)
-          .flatten({background: theme.colors.brand})
+          .flatten({background: BRAND})
           .png({palette: true})
           .toBuffer();
         this.emitFile({type: 'asset', fileName: iconPath(side), source});
@@ -90,8 +92,8 @@ export function pwa(): PluginOption {
         start_url: '/app/',
         scope: '/',
         display: 'fullscreen',
-        theme_color: theme.colors.brand,
-        background_color: theme.colors.ground,
+        theme_color: BRAND,
+        background_color: GROUND,
         icons: ICON_SIDES.map((side) => ({
           src: `/${iconPath(side)}`,
           sizes: `${side}x${side}`,

@@ -10,13 +10,17 @@ import {
   useState,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {HostRow} from 'screens/kiosk/search/HostRow';
 import {MatchCount} from 'screens/kiosk/search/MatchCount';
 import {NoHosts} from 'screens/kiosk/search/NoHosts';
 import {useHostSearch} from 'store/directory/hooks';
 
 const PAGE_SIZE = 50;
+const USUAL_ROW_HEIGHT = 100;
+
+// A keystroke then refills the rows on screen, which is quicker than making new ones.
+const byPlace = (_: DirectoryEntry, index: number): string => String(index);
 
 export interface HostListProps {
   query: string;
@@ -37,9 +41,14 @@ export function HostList({
   const readings = useMemo(() => readQuery(query), [query]);
 
   const list = useRef<FlatList<DirectoryEntry>>(null);
+  const hasScrolled = useRef(false);
   useLayoutEffect(() => {
-    list.current?.scrollToOffset({offset: 0, animated: false});
+    // In a browser even a scroll to where it is forces a layout.
+    if (hasScrolled.current) {
+      list.current?.scrollToOffset({offset: 0, animated: false});
+    }
   }, [query]);
+  const {height} = useWindowDimensions();
 
   const renderItem = useCallback(
     ({item}: {item: DirectoryEntry}) => (
@@ -62,8 +71,12 @@ export function HostList({
             onEndReached={() =>
               matches.more && setScrolled({query, limit: limit * 2})
             }
-            initialNumToRender={8}
-            windowSize={3}
+            keyExtractor={byPlace}
+            onScroll={({nativeEvent}) =>
+              (hasScrolled.current = nativeEvent.contentOffset.y > 0)
+            }
+            initialNumToRender={Math.ceil(height / USUAL_ROW_HEIGHT)}
+            windowSize={2}
             keyboardShouldPersistTaps="handled"
           />
         ) : (

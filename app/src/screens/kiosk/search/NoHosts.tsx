@@ -24,7 +24,7 @@ export function NoHosts({
   const reception = onContactReception && (
     <Button
       kind={hasSearched ? 'main' : 'outline'}
-      icon="bell-ring-outline"
+      icon="room-service-outline"
       label={t('search.contactReception')}
       onPress={onContactReception}
     />
@@ -48,7 +48,6 @@ export function NoHosts({
       : ({
           icon: 'account-search-outline',
           title: t('search.typeName'),
-          hint: t('search.typeNameHint'),
         } as const);
   }
 
