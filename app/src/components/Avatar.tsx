@@ -44,7 +44,11 @@ export function Avatar({
         {initials(name)}
       </Text>
       {photoUrl ? (
-        <Image source={{uri: photoUrl}} style={StyleSheet.absoluteFill} />
+        <Image
+          key={photoUrl}
+          source={{uri: photoUrl}}
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </Disc>
   );
