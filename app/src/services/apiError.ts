@@ -6,19 +6,26 @@ export type ApiErrorCode = ErrorCode | 'network';
 interface Details {
   field?: string;
   retryAfterSec?: number;
+  detail?: string;
 }
 
 export class ApiError extends Error {
   readonly code: ApiErrorCode;
   readonly field?: string;
   readonly retryAfterSec?: number;
+  /** The server's own words, in English. Not the message, which crash reports carry. */
+  readonly detail?: string;
 
-  constructor(code: ApiErrorCode, {field, retryAfterSec}: Details = {}) {
+  constructor(
+    code: ApiErrorCode,
+    {field, retryAfterSec, detail}: Details = {},
+  ) {
     super(code);
     this.name = 'ApiError';
     this.code = code;
     this.field = field;
     this.retryAfterSec = retryAfterSec;
+    this.detail = detail;
   }
 }
 

@@ -74,6 +74,7 @@ function refusal({data, status, headers}: AxiosResponse): ApiError {
   }
   return new ApiError(error.code, {
     field: error.field,
+    detail: error.message,
     retryAfterSec: Number(headers['retry-after']) || undefined,
   });
 }
