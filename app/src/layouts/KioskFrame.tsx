@@ -1,14 +1,14 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Image, StatusBar, StyleSheet, View} from 'react-native';
+import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon} from 'components/Icon';
 import {KioskScale, useScale} from 'components/scale';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useIsWide} from 'components/useIsWide';
-import {Arches} from 'images/Arches';
 import {theme} from 'theme/theme';
+import {Backdrop} from './Backdrop';
 import {HeaderBar} from './HeaderBar';
 import {Page, type PageProps} from './Page';
 
@@ -49,25 +49,6 @@ function BackButton({
   );
 }
 
-function Backdrop({url}: {url?: string | null}): ReactElement {
-  return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <StatusBar barStyle="light-content" />
-      <Arches />
-      {url ? (
-        <>
-          <Image
-            source={{uri: url}}
-            resizeMode="cover"
-            style={StyleSheet.absoluteFill}
-          />
-          <View style={[StyleSheet.absoluteFill, styles.veil]} />
-        </>
-      ) : null}
-    </View>
-  );
-}
-
 export function KioskFrame({
   header,
   backgroundUrl,
@@ -94,6 +75,7 @@ export function KioskFrame({
           />
         ) : (
           <>
+            <StatusBar barStyle="light-content" />
             <Backdrop url={backgroundUrl} />
             <View style={{height: top}} />
           </>
@@ -107,7 +89,6 @@ export function KioskFrame({
 
 const styles = StyleSheet.create({
   frame: {flex: 1, backgroundColor: theme.colors.ground, overflow: 'hidden'},
-  veil: {backgroundColor: theme.colors.veil},
   back: {
     flexDirection: 'row',
     alignItems: 'center',

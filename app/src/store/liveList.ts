@@ -53,6 +53,8 @@ export interface LiveList<Item> {
   refreshed: ActionCreatorWithoutPayload;
   moreWanted: ActionCreatorWithoutPayload;
   changed(change: Change<Item>): PayloadAction<Change<Item>>;
+  /** Puts a record first, since its own place may be many pages away. */
+  added(item: Item): PayloadAction<Item>;
   select(state: RootState): ListState<Item>;
   saga: Saga;
 }
@@ -78,6 +80,7 @@ export function createLiveList<Item extends Identified>({
   const refreshed = createAction<void, string>(`${name}/refreshed`);
   const moreWanted = createAction<void, string>(`${name}/moreWanted`);
   const changed = createAction<Change<Item>>(`${name}/changed`);
+  const added = createAction<Item>(`${name}/added`);
   const arrived = createAction<Page<Item> & {isFirst: boolean}>(
     `${name}/arrived`,
   );
@@ -120,6 +123,10 @@ export function createLiveList<Item extends Identified>({
     if (changed.match(action) && state.query !== null) {
       const heard = state.loading ? [...state.heard, action.payload] : [];
       return {...state, items: merge(state.items, action.payload), heard};
+    }
+    if (added.match(action)) {
+      const others = state.items.filter(({id}) => id !== action.payload.id);
+      return {...state, items: [action.payload, ...others]};
     }
     if (arrived.match(action)) {
       const {isFirst, next} = action.payload;
@@ -169,6 +176,7 @@ export function createLiveList<Item extends Identified>({
     refreshed,
     moreWanted,
     changed,
+    added: added as LiveList<Item>['added'],
     select: selectList,
     *saga() {
       yield* takeLatest(
