@@ -14,4 +14,8 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Jest cannot run `import()`.
+    test: {plugins: ['@babel/plugin-transform-dynamic-import']},
+  },
 };
