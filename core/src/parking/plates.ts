@@ -1,3 +1,5 @@
+import deburr from 'lodash/deburr';
+
 export const MIN_PLATE_LENGTH = 2;
 export const MAX_PLATE_LENGTH = 10;
 
@@ -76,7 +78,7 @@ export function carKey(plate: string): string {
   return plate.replace(/([A-Z])-(?=\d)|(\d)-(?=[A-Z])/g, '$1$2');
 }
 
-/** A plate or a ticket number without its gaps, for finding it however it is typed. */
+/** A plate or a ticket number without gaps, dots or accents, for finding it however it is typed. */
 export function searchKey(typed: string): string {
-  return tidy(typed).replace(/-/g, '');
+  return tidy(deburr(typed)).replace(/[-.:#·]/g, '');
 }

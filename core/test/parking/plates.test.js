@@ -131,6 +131,13 @@ describe('the same car', () => {
     expect(searchKey('b no 1234')).toBe(searchKey('BN-O-1234'));
   });
 
+  test.each(['tü-ab 123', 'TU.AB.123', ' #tuab123'])(
+    'a search for %j finds TU-AB-123',
+    (typed) => {
+      expect(searchKey(typed)).toBe(searchKey('TU-AB-123'));
+    },
+  );
+
   test('dropping one hyphen keeps the car exactly when it parts a letter from a digit', () => {
     const isDigit = (character) => /\d/.test(character);
     fc.assert(

@@ -1,4 +1,6 @@
-export interface ParkingTicketTable {
+import type {Flag} from './columns';
+
+export interface TicketRow {
   id: string;
   kioskId: string;
   hostId: string;
@@ -17,12 +19,12 @@ export interface ParkingTicketTable {
   checkToken: string;
   issuedAt: number;
   validUntil: number;
-  voided: 0 | 1;
+  voided: Flag;
   /** How many changes it has had. */
   version: number;
 }
 
-export interface ParkingChangeTable {
+export interface TicketChangeRow {
   ticketId: string;
   /** The ticket's version after this change. */
   version: number;
@@ -32,7 +34,7 @@ export interface ParkingChangeTable {
   madeAt: number;
 }
 
-export interface AttendantLinkTable {
+export interface AttendantLinkRow {
   id: string;
   name: string;
   tokenHash: string;
@@ -40,7 +42,7 @@ export interface AttendantLinkTable {
 }
 
 export interface ParkingTables {
-  parkingTicket: ParkingTicketTable;
-  parkingChange: ParkingChangeTable;
-  attendantLink: AttendantLinkTable;
+  parkingTicket: TicketRow;
+  parkingChange: TicketChangeRow;
+  attendantLink: AttendantLinkRow;
 }

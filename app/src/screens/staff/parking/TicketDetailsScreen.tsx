@@ -1,0 +1,122 @@
+import {ticketTime} from '@reception/core/parking/ticketTime';
+import {Button} from 'components/Button';
+import {ConfirmSheet} from 'components/ConfirmSheet';
+import {NotLoaded} from 'components/NotLoaded';
+import {Stack} from 'components/Stack';
+import {SuccessPage} from 'components/SuccessPage';
+import {Page} from 'layouts/Page';
+import {type ReactElement, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {showMessage} from 'store/feedback/slice';
+import {useAppDispatch, useAppSelector} from 'store/hooks';
+import {openTicket, selectTicket, voidTicket} from 'store/parking/desk';
+import {useRequest} from 'store/requests';
+import {ExtendSheet} from './ExtendSheet';
+import type {ParkingScreenProps} from './routes';
+import {TicketFacts} from './TicketFacts';
+import {useDeskReader} from './useDeskReader';
+
+export function TicketDetailsScreen({
+  navigation,
+  route,
+}: ParkingScreenProps<'Ticket'>): ReactElement {
+  const {t} = useTranslation();
+  const {id} = route.params;
+  const dispatch = useAppDispatch();
+  const reader = useDeskReader();
+  const ticket = useAppSelector((state) => selectTicket(state, id));
+  const {error} = useAppSelector(openTicket.select);
+  const [step, setStep] = useState<'extending' | 'extended' | 'voiding'>();
+  const [sendVoid, voiding] = useRequest(voidTicket, {snackbar: true});
+  const close = () => setStep(undefined);
+
+  useEffect(() => {
+    dispatch(openTicket.searched(id));
+  }, [dispatch, id]);
+
+  if (!ticket) {
+    return (
+      <Page>
+        <NotLoaded
+          error={error && t(`errors.${error}`)}
+          onRetry={() => dispatch(openTicket.refreshed())}
+        />
+      </Page>
+    );
+  }
+  const {plate} = ticket;
+
+  if (step === 'extended' && ticket.state !== 'void') {
+    const time = ticketTime(ticket.validUntil, reader).brief;
+    return (
+      <Page
+        footer={
+          <Button
+            label={t('common.done')}
+            onPress={() => navigation.popTo('Tickets')}
+          />
+        }>
+        <SuccessPage
+          title={t('parking.desk.extendedTitle')}
+          message={t('parking.desk.extendedMessage', {plate, time})}
+        />
+      </Page>
+    );
+  }
+
+  async function confirmVoid() {
+    const {ok} = await sendVoid(id);
+    close();
+    if (ok) {
+      dispatch(showMessage(t('parking.desk.voidedMessage', {plate})));
+    }
+  }
+
+  return (
+    <Page
+      footer={
+        plate !== '' && (
+          <Stack row wrap gap={2}>
+            {ticket.state !== 'void' && (
+              <Button
+                kind="outline"
+                icon="cancel"
+                label={t('parking.desk.void')}
+                onPress={() => setStep('voiding')}
+                style={styles.button}
+              />
+            )}
+            <Button
+              icon="clock-plus-outline"
+              label={t('parking.desk.extend')}
+              onPress={() => setStep('extending')}
+              style={styles.button}
+            />
+          </Stack>
+        )
+      }>
+      <TicketFacts ticket={ticket} reader={reader} />
+      {step === 'extending' && (
+        <ExtendSheet
+          ticket={ticket}
+          reader={reader}
+          onExtended={() => setStep('extended')}
+          onClose={close}
+        />
+      )}
+      <ConfirmSheet
+        danger
+        visible={step === 'voiding'}
+        title={t('parking.desk.voidTitle', {plate})}
+        message={t('parking.desk.voidMessage')}
+        confirmLabel={t('parking.desk.void')}
+        busy={voiding}
+        onConfirm={confirmVoid}
+        onCancel={close}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({button: {flexGrow: 1, flexBasis: 160}});

@@ -1,0 +1,35 @@
+import type {StaffTicket} from '@reception/core/api/parking';
+import {type Reader, ticketTime} from '@reception/core/parking/ticketTime';
+import {stateNow} from '@reception/core/parking/tickets';
+import {ListRow} from 'components/ListRow';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ticketLook} from 'screens/ticketLook';
+
+interface Props {
+  ticket: StaffTicket;
+  reader: Reader;
+  onPress: () => void;
+}
+
+export function TicketRow({ticket, reader, onPress}: Props): ReactElement {
+  const {t} = useTranslation();
+  const state = stateNow(ticket, reader.now);
+  const time = ticketTime(ticket.validUntil, reader).brief;
+  const accents = {
+    valid: t('parking.desk.until', {time}),
+    expired: t('parking.desk.ranOutAt', {time}),
+    void: null,
+  };
+  return (
+    <ListRow
+      testID="ticket-row"
+      avatar={{name: '', icon: 'car-outline'}}
+      title={ticket.plate || t('parking.plateErased')}
+      detail={`${ticket.number} · ${ticket.hostName ?? t('common.formerEmployee')}`}
+      accent={accents[state]}
+      chip={ticketLook(state, t)}
+      onPress={onPress}
+    />
+  );
+}

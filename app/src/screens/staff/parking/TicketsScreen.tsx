@@ -1,0 +1,75 @@
+import {isListed} from '@reception/core/parking/deskList';
+import {Button} from 'components/Button';
+import {PagedList} from 'components/PagedList';
+import {SearchField} from 'components/SearchField';
+import {Page} from 'layouts/Page';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAppDispatch, useAppSelector} from 'store/hooks';
+import {ticketList} from 'store/parking/desk';
+import {selectMe} from 'store/session/selectors';
+import {useLiveList} from '../useLiveList';
+import type {ParkingScreenProps} from './routes';
+import {TicketRow} from './TicketRow';
+import {useDeskReader} from './useDeskReader';
+
+export function TicketsScreen({
+  navigation,
+}: ParkingScreenProps<'Tickets'>): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const reader = useDeskReader();
+  const {role} = useAppSelector(selectMe);
+  const query = useAppSelector(ticketList.select).query ?? '';
+  const list = useLiveList(ticketList);
+  const tickets = list.items
+    .filter((ticket) => isListed(ticket, {...reader, query}))
+    .sort((a, b) => Date.parse(b.issuedAt) - Date.parse(a.issuedAt));
+  return (
+    <Page
+      scroll={false}
+      footer={
+        role === 'admin' && (
+          <Button
+            kind="outline"
+            icon="link-variant"
+            label={t('parking.links.title')}
+            onPress={() => navigation.navigate('AttendantLinks')}
+          />
+        )
+      }>
+      <PagedList
+        {...list}
+        items={tickets}
+        header={
+          <SearchField
+            testID="ticket-search"
+            label={t('parking.desk.search')}
+            value={query}
+            onChange={(text) => dispatch(ticketList.searched(text))}
+          />
+        }
+        renderItem={(ticket) => (
+          <TicketRow
+            ticket={ticket}
+            reader={reader}
+            onPress={() => navigation.navigate('Ticket', {id: ticket.id})}
+          />
+        )}
+        empty={
+          query.trim()
+            ? {
+                icon: 'magnify',
+                title: t('parking.desk.noMatch'),
+                hint: t('parking.desk.noMatchHint'),
+              }
+            : {
+                icon: 'car-outline',
+                title: t('parking.desk.empty'),
+                hint: t('parking.desk.emptyHint'),
+              }
+        }
+      />
+    </Page>
+  );
+}

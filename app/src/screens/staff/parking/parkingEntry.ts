@@ -1,0 +1,33 @@
+import {addStaffSaga} from 'store/lateSagas';
+import {attendantLinksSaga} from 'store/parking/attendantLinks';
+import {deskSaga} from 'store/parking/desk';
+import {stackEntry} from '../navigators/stackEntry';
+import {AttendantLinksScreen} from './AttendantLinksScreen';
+import {TicketDetailsScreen} from './TicketDetailsScreen';
+import {TicketsScreen} from './TicketsScreen';
+
+[deskSaga, attendantLinksSaga].forEach(addStaffSaga);
+
+export const PARKING_ENTRY = stackEntry(
+  {
+    name: 'Parking',
+    titleKey: 'parking.title',
+    icon: 'car-outline',
+    path: 'parking',
+  },
+  [
+    {name: 'Tickets', component: TicketsScreen},
+    {
+      name: 'AttendantLinks',
+      component: AttendantLinksScreen,
+      path: 'attendant-links',
+      titleKey: 'parking.links.title',
+    },
+    {
+      name: 'Ticket',
+      component: TicketDetailsScreen,
+      path: ':id',
+      titleKey: 'parking.ticket',
+    },
+  ],
+);

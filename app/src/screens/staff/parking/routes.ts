@@ -1,0 +1,10 @@
+import type {StackScreenProps} from '@react-navigation/stack';
+
+export type ParkingRoutes = {
+  Tickets: undefined;
+  Ticket: {id: string};
+  AttendantLinks: undefined;
+};
+
+export type ParkingScreenProps<Name extends keyof ParkingRoutes> =
+  StackScreenProps<ParkingRoutes, Name>;
