@@ -6,6 +6,7 @@ import {restSaga} from 'store/kiosk/restSaga';
 import {kioskSaga} from 'store/kiosk/sagas';
 import {updateSaga} from 'store/kiosk/updateSaga';
 import {lateStaffSagas} from 'store/lateSagas';
+import {issueSaga} from 'store/parking/issue';
 import {meSaga} from 'store/session/meSaga';
 import {sessionSaga} from 'store/session/sagas';
 import {sessionEnded, sessionStarted} from 'store/session/slice';
@@ -20,6 +21,7 @@ const KIOSK_SAGAS: Saga[] = [
   directorySaga,
   updateSaga,
   visitSaga,
+  issueSaga,
   // Last, so that the others hear it connect.
   kioskConnectionSaga,
 ];

@@ -6,6 +6,9 @@ import {GroupHostScreen} from '../contact/GroupHostScreen';
 import {GroupScreen} from '../contact/GroupScreen';
 import {HomeScreen} from '../home/HomeScreen';
 import {LeaveKioskModeScreen} from '../LeaveKioskModeScreen';
+import {ParkingHostScreen} from '../parking/ParkingHostScreen';
+import {ParkingScreen} from '../parking/ParkingScreen';
+import {TicketScreen} from '../parking/TicketScreen';
 import {WaitingScreen} from '../waiting/WaitingScreen';
 import {WifiScreen} from '../WifiScreen';
 import type {KioskRoutes} from './routes';
@@ -29,6 +32,9 @@ export function KioskNavigator({first, onNavigate}: Props): ReactElement {
         <Screen name="Group" component={GroupScreen} />
         <Screen name="GroupHost" component={GroupHostScreen} />
         <Screen name="Waiting" component={WaitingScreen} />
+        <Screen name="Parking" component={ParkingScreen} />
+        <Screen name="ParkingHost" component={ParkingHostScreen} />
+        <Screen name="Ticket" component={TicketScreen} />
         <Screen name="Wifi" component={WifiScreen} />
         <Screen name="LeaveKioskMode" component={LeaveKioskModeScreen} />
       </Navigator>

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {StackNavigationProp} from '@react-navigation/stack';
+import type {IssuedTicket} from '@reception/core/api/parking';
 
 export interface Group {
   visitorName: string;
@@ -15,7 +16,8 @@ export type KioskRoutes = {
   Waiting: undefined;
   Wifi: undefined;
   Parking: {hostId?: string} | undefined;
-  Ticket: undefined;
+  ParkingHost: undefined;
+  Ticket: {ticket: IssuedTicket; hostId: string};
   LeaveKioskMode: undefined;
 };
 
