@@ -1,0 +1,82 @@
+import {subCompany, type SubCompany} from '@reception/core/api/subCompanies';
+import {pickText} from '@reception/core/text/languages';
+import union from 'lodash/union';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from 'components/Card';
+import {TranslationsField} from 'components/TranslationsField';
+import {brandings} from 'store/admin/collections';
+import {selectOffice} from 'store/admin/selectors';
+import {useAppSelector} from 'store/hooks';
+import {FieldRow} from '../components/FieldRow';
+import {ImageField} from '../components/ImageField';
+import {RecordLoader} from '../components/RecordLoader';
+import {RecordPage} from '../components/RecordPage';
+import {useRecordForm} from '../components/useRecordForm';
+import {KioskPreview} from './KioskPreview';
+
+const MAX_WELCOME_LENGTH = 200;
+
+const schema = subCompany.pick({
+  logoUrl: true,
+  backgroundUrl: true,
+  welcomeText: true,
+});
+
+function Fields({record}: {record: SubCompany}): ReactElement {
+  const {t} = useTranslation();
+  const {defaultLanguage, languages} =
+    useAppSelector(selectOffice).organisation;
+  const form = useRecordForm({collection: brandings, record, schema});
+  const welcome = form.field('welcomeText');
+  const [lastEdited, setLastEdited] = useState(defaultLanguage);
+
+  return (
+    <RecordPage form={form}>
+      <Card title={record.name}>
+        <KioskPreview
+          name={record.name}
+          logoUrl={form.values.logoUrl}
+          backgroundUrl={form.values.backgroundUrl}
+          welcome={pickText(welcome.value, lastEdited, defaultLanguage)}
+        />
+        <FieldRow>
+          <ImageField
+            kind="logo"
+            hint={t('admin.branding.logoHint')}
+            {...form.field('logoUrl')}
+          />
+          <ImageField
+            kind="background"
+            hint={t('admin.branding.backgroundHint')}
+            {...form.field('backgroundUrl')}
+          />
+        </FieldRow>
+      </Card>
+      <Card>
+        <TranslationsField
+          label={t('admin.branding.welcome')}
+          hint={t('admin.branding.welcomeHint')}
+          languages={union([defaultLanguage], languages)}
+          maxLength={MAX_WELCOME_LENGTH}
+          {...welcome}
+          onChange={(texts) => {
+            const edited = languages.find(
+              (language) => texts[language] !== welcome.value[language],
+            );
+            setLastEdited(edited ?? defaultLanguage);
+            welcome.onChange(texts);
+          }}
+        />
+      </Card>
+    </RecordPage>
+  );
+}
+
+export function BrandingForm(): ReactElement {
+  return (
+    <RecordLoader collection={brandings}>
+      {(record) => record && <Fields record={record} />}
+    </RecordLoader>
+  );
+}

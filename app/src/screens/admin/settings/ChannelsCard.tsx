@@ -1,0 +1,104 @@
+import type {ChannelOutcome} from '@reception/core/api/deliveries';
+import {channel, type Channel} from '@reception/core/api/staff';
+import type {TFunction} from 'i18next';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Button} from 'components/Button';
+import {Card} from 'components/Card';
+import type {ChipProps} from 'components/Chip';
+import {Field} from 'components/Field';
+import type {IconName} from 'components/Icon';
+import {ListRow} from 'components/ListRow';
+import {useScale} from 'components/scale';
+import {Stack} from 'components/Stack';
+import {Text} from 'components/Text';
+import {sendTestNotice} from 'store/admin/requests';
+import {selectOffice} from 'store/admin/selectors';
+import {useAppSelector} from 'store/hooks';
+import {useRequest} from 'store/requests';
+import {theme} from 'theme/theme';
+
+const ICONS: Record<Channel, IconName> = {
+  sms: 'message-text-outline',
+  email: 'email-outline',
+  call: 'phone-outline',
+  push: 'bell-outline',
+};
+
+function chipFor(
+  isConfigured: boolean,
+  outcome: ChannelOutcome | undefined,
+  t: TFunction,
+): ChipProps {
+  if (!isConfigured) {
+    return {label: t('admin.channels.off')};
+  }
+  if (!outcome) {
+    return {label: t('admin.channels.on'), tone: 'success'};
+  }
+  return outcome.state === 'sent'
+    ? {label: t('admin.channels.sent'), tone: 'success', icon: 'check'}
+    : {label: t('admin.channels.failed'), tone: 'danger', icon: 'close'};
+}
+
+export function ChannelsCard(): ReactElement {
+  const {t} = useTranslation();
+  const {padding} = useScale();
+  const {configured, publicUrl} = useAppSelector(selectOffice).overview;
+  const [send, sending] = useRequest(sendTestNotice, {snackbar: true});
+  const [outcomes, setOutcomes] = useState<ChannelOutcome[]>([]);
+
+  async function test(): Promise<void> {
+    setOutcomes([]);
+    const result = await send();
+    setOutcomes(result.ok ? result.value : []);
+  }
+
+  return (
+    <Card flush title={t('admin.channels.title')}>
+      {channel.options.map((name) => {
+        const outcome = configured[name]
+          ? outcomes.find((tested) => tested.channel === name)
+          : undefined;
+        return (
+          <ListRow
+            key={name}
+            testID={`channel-${name}`}
+            title={t(`common.channel.${name}`)}
+            avatar={{name, icon: ICONS[name]}}
+            chip={chipFor(configured[name], outcome, t)}
+            accent={
+              outcome?.reason && t(`common.failureReason.${outcome.reason}`)
+            }
+            detail={
+              configured[name] ? outcome?.error : t('admin.channels.howToSetUp')
+            }
+          />
+        );
+      })}
+      <Stack style={[styles.foot, {padding}]}>
+        <Field label={t('admin.channels.address')}>
+          <Text selectable color={publicUrl ? 'text' : 'muted'}>
+            {publicUrl ?? t('admin.channels.noAddress')}
+          </Text>
+        </Field>
+        <Field hint={t('admin.channels.testHint')}>
+          <Stack row>
+            <Button
+              kind="outline"
+              icon="send-outline"
+              label={t('admin.channels.test')}
+              busy={sending}
+              onPress={() => void test()}
+            />
+          </Stack>
+        </Field>
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: {borderTopWidth: 1, borderColor: theme.colors.line},
+});

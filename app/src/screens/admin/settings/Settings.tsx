@@ -1,0 +1,154 @@
+import {organisation} from '@reception/core/api/organisation';
+import {LANGUAGES} from '@reception/core/text/languages';
+import {countries, timezones} from '@reception/core/time/zones';
+import deburr from 'lodash/deburr';
+import sortBy from 'lodash/sortBy';
+import {useMemo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type * as z from 'zod';
+import {Card} from 'components/Card';
+import {MultiChoice} from 'components/MultiChoice';
+import {NumberField} from 'components/NumberField';
+import {Select} from 'components/Select';
+import {TextField} from 'components/TextField';
+import {TimeOfDayField} from 'components/TimeOfDayField';
+import {countryName} from 'lib/countryName';
+import {useLanguage} from 'services/i18n';
+import {saveSettings} from 'store/admin/requests';
+import {selectOffice} from 'store/admin/selectors';
+import {useAppSelector} from 'store/hooks';
+import {useRequest} from 'store/requests';
+import {FieldRow} from '../components/FieldRow';
+import {FormPage} from '../components/FormPage';
+import {languageOptions} from '../components/languageOptions';
+import {PlainHttpNote} from '../components/PlainHttpNote';
+import {useSavedForm, type SavedForm} from '../components/useSavedForm';
+import {ChannelsCard} from './ChannelsCard';
+
+const HALF_A_NIGHT = {problem: 'admin.settings.nightNeedsBoth'};
+
+const schema = organisation
+  .omit({id: true})
+  .refine((values) => values.languages.includes(values.defaultLanguage), {
+    path: ['defaultLanguage'],
+    params: {problem: 'admin.settings.defaultNotOffered'},
+  })
+  .refine(({nightStart, nightEnd}) => nightStart || !nightEnd, {
+    path: ['nightStart'],
+    params: HALF_A_NIGHT,
+  })
+  .refine(({nightStart, nightEnd}) => nightEnd || !nightStart, {
+    path: ['nightEnd'],
+    params: HALF_A_NIGHT,
+  });
+
+interface Props {
+  form: SavedForm<z.input<typeof schema>, z.output<typeof schema>>;
+}
+
+function OrganisationCard({form}: Props): ReactElement {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const zoneOptions = useMemo(
+    () => timezones().map((value) => ({value, label: value})),
+    [],
+  );
+  const countryOptions = useMemo(
+    () =>
+      sortBy(
+        countries().map((value) => ({
+          value,
+          label: countryName(value, language),
+        })),
+        ({label}) => deburr(label),
+      ),
+    [language],
+  );
+  return (
+    <Card title={t('admin.settings.organisation')}>
+      <TextField label={t('admin.name')} {...form.field('name')} />
+      <FieldRow>
+        <Select
+          label={t('admin.settings.timezone')}
+          options={zoneOptions}
+          {...form.field('timezone')}
+        />
+        <Select
+          label={t('admin.settings.country')}
+          hint={t('admin.settings.countryHint')}
+          options={countryOptions}
+          {...form.field('country')}
+        />
+      </FieldRow>
+      <MultiChoice
+        label={t('admin.settings.languages')}
+        options={languageOptions(LANGUAGES)}
+        {...form.field('languages')}
+      />
+      <Select
+        label={t('admin.settings.defaultLanguage')}
+        options={languageOptions(form.values.languages)}
+        {...form.field('defaultLanguage')}
+      />
+    </Card>
+  );
+}
+
+function KiosksCard({form}: Props): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Card title={t('admin.kiosks.title')}>
+      <FieldRow>
+        <TimeOfDayField
+          label={t('admin.settings.nightStart')}
+          hint={t('admin.settings.nightHint')}
+          {...form.field('nightStart')}
+        />
+        <TimeOfDayField
+          label={t('admin.settings.nightEnd')}
+          {...form.field('nightEnd')}
+        />
+      </FieldRow>
+      <FieldRow>
+        <NumberField
+          label={t('admin.settings.replyTimeout')}
+          hint={t('admin.settings.replyTimeoutHint')}
+          {...form.field('replyTimeoutSec')}
+        />
+        <NumberField
+          label={t('admin.settings.hiddenMinChars')}
+          hint={t('admin.settings.hiddenMinCharsHint')}
+          {...form.field('hiddenMinChars')}
+        />
+      </FieldRow>
+    </Card>
+  );
+}
+
+export function Settings(): ReactElement {
+  const {t} = useTranslation();
+  const stored = useAppSelector(selectOffice).organisation;
+  const [send] = useRequest(saveSettings);
+  const form: Props['form'] = useSavedForm({
+    schema,
+    initial: stored,
+    stored,
+    send,
+    onSaved: (saved) => form.reset(saved),
+  });
+  return (
+    <FormPage form={form} hasUnsavedChanges={form.isDirty}>
+      <PlainHttpNote />
+      <OrganisationCard form={form} />
+      <KiosksCard form={form} />
+      <Card title={t('admin.settings.oldVisits')}>
+        <NumberField
+          label={t('admin.settings.eraseAfter')}
+          hint={t('admin.settings.eraseAfterHint')}
+          {...form.field('eraseAfterDays')}
+        />
+      </Card>
+      <ChannelsCard />
+    </FormPage>
+  );
+}

@@ -1,0 +1,92 @@
+import type {Staff} from '@reception/core/api/staff';
+import {fullName} from '@reception/core/text/names';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from 'components/Banner';
+import {Button} from 'components/Button';
+import {Card} from 'components/Card';
+import {Sheet} from 'components/Sheet';
+import {Stack} from 'components/Stack';
+import {Text} from 'components/Text';
+import {handOver, handOverKind} from 'services/handOver';
+import {invite, type Invitation} from 'store/admin/requests';
+import {useRequest} from 'store/requests';
+
+const MAIL_TONES = {
+  sent: 'success',
+  failed: 'danger',
+  not_configured: 'neutral',
+} as const;
+
+function InvitationLink({link, mail}: Invitation): ReactElement {
+  const {t} = useTranslation();
+  const [copied, setCopied] = useState(false);
+  return (
+    <>
+      <Banner
+        tone={MAIL_TONES[mail]}
+        message={t(`admin.invite.mail.${mail}`)}
+      />
+      <Text selectable testID="invitation-link">
+        {link}
+      </Text>
+      <Text variant="detail" color="muted">
+        {t('admin.invite.validity')}
+      </Text>
+      <Button
+        icon={copied ? 'check' : 'link-variant'}
+        label={t(`admin.invite.${copied ? 'copied' : handOverKind}`)}
+        onPress={() => {
+          handOver(link);
+          setCopied(handOverKind === 'copy');
+        }}
+      />
+    </>
+  );
+}
+
+interface Props {
+  person: Staff;
+  /** As it stands in the form. The link would go to the saved one. */
+  typedEmail: string | null;
+}
+
+export function AccountCard({person, typedEmail}: Props): ReactElement {
+  const {t} = useTranslation();
+  const [send, sending] = useRequest(invite, {snackbar: true});
+  const [invitation, setInvitation] = useState<Invitation | null>(null);
+  const state = person.authUserId ? 'has' : 'lacks';
+  const canInvite = person.email !== null && person.email === typedEmail;
+
+  async function makeLink(): Promise<void> {
+    const outcome = await send(person.id);
+    setInvitation(outcome.ok ? outcome.value : null);
+  }
+
+  return (
+    <Card title={t('admin.invite.account')}>
+      <Text color="muted">{t(`admin.invite.${state}.about`)}</Text>
+      <Stack row wrap gap={3}>
+        <Button
+          kind="outline"
+          icon="key-outline"
+          label={t(`admin.invite.${state}.action`)}
+          busy={sending}
+          disabled={!canInvite}
+          onPress={() => void makeLink()}
+        />
+        {!canInvite && (
+          <Text variant="detail" color="muted">
+            {t('admin.invite.needsEmail')}
+          </Text>
+        )}
+      </Stack>
+      <Sheet
+        visible={invitation !== null}
+        title={t('admin.invite.linkFor', {name: fullName(person)})}
+        onClose={() => setInvitation(null)}>
+        {invitation && <InvitationLink {...invitation} />}
+      </Sheet>
+    </Card>
+  );
+}

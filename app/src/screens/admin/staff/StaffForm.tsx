@@ -1,0 +1,141 @@
+import {role, type Staff} from '@reception/core/api/staff';
+import {fullName} from '@reception/core/text/names';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Avatar} from 'components/Avatar';
+import {Card} from 'components/Card';
+import {Choice} from 'components/Choice';
+import {MultiSelect} from 'components/MultiSelect';
+import {TextField} from 'components/TextField';
+import {absoluteUrl} from 'services/server';
+import {people} from 'store/admin/collections';
+import {
+  selectOffice,
+  selectOnlySubCompanyId,
+  selectSubCompanyOptions,
+} from 'store/admin/selectors';
+import {useAppSelector} from 'store/hooks';
+import {FieldRow} from '../components/FieldRow';
+import {ImageField} from '../components/ImageField';
+import {RecordLoader} from '../components/RecordLoader';
+import {RecordPage} from '../components/RecordPage';
+import {useRecordForm} from '../components/useRecordForm';
+import {AccountCard} from './AccountCard';
+import {NoticeCard} from './NoticeCard';
+import {personSchema, type PersonForm} from './personSchema';
+import {PlaceCard} from './PlaceCard';
+
+const PHOTO_SIZE = 72;
+const NAME_INPUT = {
+  autoCapitalize: 'words',
+  autoCorrect: false,
+  autoComplete: 'off',
+} as const;
+
+function NameCard({form}: {form: PersonForm}): ReactElement {
+  const {t} = useTranslation();
+  const name = fullName(form.values).trim();
+  const photoUrl = absoluteUrl(form.values.photoUrl);
+  return (
+    <Card>
+      <ImageField kind="photo" {...form.field('photoUrl')}>
+        <Avatar
+          name={name}
+          photoUrl={photoUrl}
+          icon={name || photoUrl ? undefined : 'account-outline'}
+          size={PHOTO_SIZE}
+        />
+      </ImageField>
+      <FieldRow>
+        <TextField
+          {...NAME_INPUT}
+          label={t('admin.staff.firstName')}
+          {...form.field('firstName')}
+        />
+        <TextField
+          {...NAME_INPUT}
+          label={t('admin.staff.lastName')}
+          {...form.field('lastName')}
+        />
+      </FieldRow>
+    </Card>
+  );
+}
+
+function RoleCard({form}: {form: PersonForm}): ReactElement {
+  const {t} = useTranslation();
+  const subCompanies = useAppSelector(selectSubCompanyOptions);
+  const others = subCompanies.filter(
+    ({value}) => value !== form.values.subCompanyId,
+  );
+  return (
+    <Card>
+      <Choice
+        label={t('admin.staff.role')}
+        hint={t(`admin.staff.roleHint.${form.values.role}`)}
+        options={role.options.map((value) => ({
+          value,
+          label: t(`common.role.${value}`),
+        }))}
+        {...form.field('role')}
+      />
+      {form.values.role === 'receptionist' && others.length > 0 && (
+        <MultiSelect
+          label={t('admin.staff.receptionFor')}
+          options={others}
+          {...form.field('receptionFor')}
+        />
+      )}
+    </Card>
+  );
+}
+
+function Fields({record}: {record: Staff | null}): ReactElement {
+  const {t} = useTranslation();
+  const {organisation} = useAppSelector(selectOffice);
+  const onlySubCompanyId = useAppSelector(selectOnlySubCompanyId);
+  const form = useRecordForm({
+    collection: people,
+    record,
+    schema: personSchema,
+    blank: {
+      firstName: '',
+      lastName: '',
+      photoUrl: null,
+      // Left undefined it must be filled in, also for an admin.
+      subCompanyId: onlySubCompanyId,
+      departmentId: null,
+      hidden: false,
+      phone: null,
+      email: null,
+      channels: [],
+      language: organisation.defaultLanguage,
+      role: 'employee',
+      receptionFor: [],
+    },
+  });
+  return (
+    <RecordPage
+      form={form}
+      removal={
+        record && {
+          name: fullName(record),
+          consequence: t('admin.staff.deleting'),
+        }
+      }>
+      <NameCard form={form} />
+      <PlaceCard form={form} isNew={!record} />
+      <NoticeCard form={form} />
+      <RoleCard form={form} />
+      {record && <AccountCard person={record} typedEmail={form.values.email} />}
+    </RecordPage>
+  );
+}
+
+export function StaffForm(): ReactElement {
+  return (
+    <RecordLoader collection={people}>
+      {(record) => <Fields record={record} />}
+    </RecordLoader>
+  );
+}

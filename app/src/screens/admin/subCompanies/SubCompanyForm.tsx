@@ -1,0 +1,82 @@
+import {subCompany, type SubCompany} from '@reception/core/api/subCompanies';
+import {DEFAULT_PARKING_HOURS} from '@reception/core/parking/tickets';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from 'components/Card';
+import {NumberField} from 'components/NumberField';
+import {TextField} from 'components/TextField';
+import {subCompanies} from 'store/admin/collections';
+import {FieldRow} from '../components/FieldRow';
+import {RecordLoader} from '../components/RecordLoader';
+import {RecordPage} from '../components/RecordPage';
+import {useRecordForm} from '../components/useRecordForm';
+
+const schema = subCompany
+  .pick({name: true, wifiSsid: true, wifiPassword: true, parkingHours: true})
+  .refine(({wifiSsid, wifiPassword}) => wifiSsid || !wifiPassword, {
+    path: ['wifiSsid'],
+    params: {problem: 'required'},
+  });
+
+const AS_TYPED = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  autoComplete: 'off',
+} as const;
+
+function Fields({record}: {record: SubCompany | null}): ReactElement {
+  const {t} = useTranslation();
+  const form = useRecordForm({
+    collection: subCompanies,
+    record,
+    schema,
+    blank: {name: '', wifiSsid: null, wifiPassword: null, parkingHours: null},
+  });
+  return (
+    <RecordPage
+      form={form}
+      removal={
+        record && {
+          name: record.name,
+          consequence: t('admin.subCompanies.deleting'),
+        }
+      }>
+      <Card>
+        <TextField label={t('admin.name')} {...form.field('name')} />
+      </Card>
+      <Card title={t('admin.subCompanies.wifi')}>
+        <FieldRow>
+          <TextField
+            {...AS_TYPED}
+            label={t('admin.subCompanies.wifiSsid')}
+            hint={t('admin.subCompanies.wifiSsidHint')}
+            {...form.field('wifiSsid')}
+          />
+          <TextField
+            {...AS_TYPED}
+            label={t('admin.subCompanies.wifiPassword')}
+            hint={t('admin.subCompanies.wifiPasswordHint')}
+            {...form.field('wifiPassword')}
+          />
+        </FieldRow>
+      </Card>
+      <Card title={t('admin.subCompanies.parking')}>
+        <NumberField
+          label={t('admin.subCompanies.parkingHours')}
+          hint={t('admin.subCompanies.parkingHoursHint', {
+            hours: DEFAULT_PARKING_HOURS,
+          })}
+          {...form.field('parkingHours')}
+        />
+      </Card>
+    </RecordPage>
+  );
+}
+
+export function SubCompanyForm(): ReactElement {
+  return (
+    <RecordLoader collection={subCompanies}>
+      {(record) => <Fields record={record} />}
+    </RecordLoader>
+  );
+}

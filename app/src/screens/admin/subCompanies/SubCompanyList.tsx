@@ -1,0 +1,28 @@
+import {DEFAULT_PARKING_HOURS} from '@reception/core/parking/tickets';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {subCompanies} from 'store/admin/collections';
+import {RecordList} from '../components/RecordList';
+
+export function SubCompanyList(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <RecordList
+      collection={subCompanies}
+      addLabel={t('admin.subCompanies.add')}
+      empty={{
+        icon: 'domain',
+        title: t('admin.subCompanies.none'),
+        hint: t('admin.subCompanies.about'),
+      }}
+      row={({name, wifiSsid, parkingHours}) => ({
+        title: name,
+        avatar: {name, icon: 'domain'},
+        detail: t('admin.subCompanies.parkingFor', {
+          count: parkingHours ?? DEFAULT_PARKING_HOURS,
+        }),
+        chip: wifiSsid ? {label: wifiSsid, icon: 'wifi'} : null,
+      })}
+    />
+  );
+}
