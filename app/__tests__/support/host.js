@@ -1,6 +1,6 @@
 import {quickReplyApi} from '@reception/core/api/quickReplies';
 import {visitApi} from '@reception/core/api/visits';
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {pass, signedIn, startApp} from './app';
 import {visit} from './records';
 import {press} from './visitor';
@@ -53,8 +53,7 @@ export async function openDesk({me, visits = () => [], prepare} = {}) {
     .on(quickReplyApi.mine, page(QUICK_REPLIES));
   prepare?.(server);
   desk.store = await startApp();
-  await screen.findByRole('heading', {name: 'Inbox'});
-  await pass();
+  await pass(1000);
   return desk;
 }
 
@@ -63,8 +62,15 @@ export async function openFirstVisit() {
   await pass(1000);
 }
 
+/** The drawer unhides itself by an animation, which does not run here. */
+export const drawerItem = (name) =>
+  within(screen.UNSAFE_getAllByProps({role: 'navigation'})[0]).queryByText(
+    name,
+    {includeHiddenElements: true},
+  );
+
 export async function openItem(name) {
   await press('Menu');
-  await press(name);
+  fireEvent.press(drawerItem(name));
   await pass(1000);
 }

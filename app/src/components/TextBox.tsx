@@ -26,8 +26,8 @@ export interface TextBoxProps extends Omit<
   inputRef?: Ref<TextInputHandle>;
 }
 
-// The next visitor must not be offered what the last one typed.
-const FORGETFUL: TextInputProps = {
+/** The next visitor must not be offered what the last one typed. */
+export const FORGETFUL: TextInputProps = {
   autoComplete: 'off',
   autoCorrect: false,
   spellCheck: false,

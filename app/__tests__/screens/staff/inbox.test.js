@@ -65,7 +65,7 @@ describe('the inbox', () => {
       visitApi.inbox,
       () => new Promise((resolve) => (deliver = resolve)),
     );
-    desk.server.closeSockets();
+    await act(async () => desk.server.closeSockets());
     await pass(2000);
 
     await desk.emit('visit.updated', desk.change(answeredBy('bo', 'Bo Ek')));

@@ -87,7 +87,9 @@ test('notifications go when their visit is answered, and all of them at sign-out
 
   await openItem('Sign out');
   await act(async () =>
-    fireEvent.press(screen.getAllByRole('button', {name: 'Sign out'}).at(-1)),
+    fireEvent.press(
+      screen.getAllByText('Sign out', {includeHiddenElements: true}).at(-1),
+    ),
   );
   await pass(1000);
   expect(notifee.cancelAllNotifications).toHaveBeenCalled();

@@ -2,7 +2,7 @@ import {staffApi} from '@reception/core/api/staff';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {pass} from '../../support/app';
-import {openDesk, openItem} from '../../support/host';
+import {drawerItem, openDesk, openItem} from '../../support/host';
 import {staffMember} from '../../support/records';
 import {refuse} from '../../support/standIn';
 import {press, type} from '../../support/visitor';
@@ -93,13 +93,12 @@ test('the form follows a status that lapses', async () => {
 
 test('the drawer follows a change of role', async () => {
   const {emit} = await openDesk();
-  await press('Menu');
-  expect(screen.queryByRole('button', {name: 'Staff status'})).toBeNull();
+  expect(drawerItem('Staff status')).toBeNull();
 
   await emit('staff.changed', {
     items: [staffMember({role: 'receptionist'})],
     removed: [],
     more: false,
   });
-  expect(screen.getByRole('button', {name: 'Staff status'})).toBeOnTheScreen();
+  expect(drawerItem('Staff status')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import type {Role} from '@reception/core/api/staff';
 import type {ParseKeys} from 'i18next';
+import {PARKING_ENTRY} from '../parking/parkingEntry';
 import type {DrawerEntry} from './drawerEntry';
 import {
   COLLEAGUES_ENTRY,
@@ -14,7 +15,9 @@ export interface DrawerGroup {
 }
 
 const VISITS: DrawerGroup = {entries: [INBOX_ENTRY, HISTORY_ENTRY]};
-const DESK: DrawerGroup = {entries: [...VISITS.entries, COLLEAGUES_ENTRY]};
+const DESK: DrawerGroup = {
+  entries: [...VISITS.entries, PARKING_ENTRY, COLLEAGUES_ENTRY],
+};
 const MINE: DrawerGroup = {titleKey: 'staff.drawer.mine', entries: MY_ENTRIES};
 const ADMIN: DrawerGroup = {titleKey: 'staff.drawer.admin', entries: []};
 

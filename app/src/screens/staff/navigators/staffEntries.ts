@@ -1,7 +1,3 @@
-import {createStackNavigator} from '@react-navigation/stack';
-import type {ParseKeys} from 'i18next';
-import type {ComponentType, ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {HistoryScreen} from '../inbox/HistoryScreen';
 import {InboxScreen} from '../inbox/InboxScreen';
 import {NoticeScreen} from '../inbox/NoticeScreen';
@@ -10,47 +6,7 @@ import {MyQuickRepliesScreen} from '../quickReplies/MyQuickRepliesScreen';
 import {ColleagueScreen} from '../status/ColleagueScreen';
 import {ColleaguesScreen} from '../status/ColleaguesScreen';
 import {MyStatusScreen} from '../status/MyStatusScreen';
-import type {DrawerEntry} from './drawerEntry';
-import {stackOptions} from './stackOptions';
-
-const Stack = createStackNavigator();
-
-interface StackScreen {
-  name: string;
-  // Each screen types its own route.
-  component: ComponentType<never>;
-  path?: string;
-  /** The drawer item's own title unless given. */
-  titleKey?: ParseKeys;
-}
-
-function entry(
-  item: Omit<DrawerEntry, 'component' | 'screens'>,
-  screens: StackScreen[],
-): DrawerEntry {
-  function ItemStack(): ReactElement {
-    const {t} = useTranslation();
-    return (
-      <Stack.Navigator screenOptions={stackOptions}>
-        {screens.map(({name, component, titleKey = item.titleKey}) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component as ComponentType}
-            options={{title: t(titleKey)}}
-          />
-        ))}
-      </Stack.Navigator>
-    );
-  }
-  return {
-    ...item,
-    component: ItemStack,
-    screens: Object.fromEntries(
-      screens.map(({name, path = ''}) => [name, path]),
-    ),
-  };
-}
+import {stackEntry, type StackScreen} from './stackEntry';
 
 const NOTICE: StackScreen = {
   name: 'Notice',
@@ -59,7 +15,7 @@ const NOTICE: StackScreen = {
   titleKey: 'staff.notice.title',
 };
 
-export const INBOX_ENTRY = entry(
+export const INBOX_ENTRY = stackEntry(
   {
     name: 'Inbox',
     titleKey: 'staff.inbox.title',
@@ -69,7 +25,7 @@ export const INBOX_ENTRY = entry(
   [{name: 'Visits', component: InboxScreen}, NOTICE],
 );
 
-export const HISTORY_ENTRY = entry(
+export const HISTORY_ENTRY = stackEntry(
   {
     name: 'History',
     titleKey: 'staff.history.title',
@@ -79,7 +35,7 @@ export const HISTORY_ENTRY = entry(
   [{name: 'Visits', component: HistoryScreen}, NOTICE],
 );
 
-export const COLLEAGUES_ENTRY = entry(
+export const COLLEAGUES_ENTRY = stackEntry(
   {
     name: 'StaffStatus',
     titleKey: 'staff.colleagues.title',
@@ -93,7 +49,7 @@ export const COLLEAGUES_ENTRY = entry(
 );
 
 export const MY_ENTRIES = [
-  entry(
+  stackEntry(
     {
       name: 'MyStatus',
       titleKey: 'staff.status.title',
@@ -102,7 +58,7 @@ export const MY_ENTRIES = [
     },
     [{name: 'Status', component: MyStatusScreen}],
   ),
-  entry(
+  stackEntry(
     {
       name: 'MyQuickReplies',
       titleKey: 'staff.quickReplies.title',
@@ -111,7 +67,7 @@ export const MY_ENTRIES = [
     },
     [{name: 'QuickReplies', component: MyQuickRepliesScreen}],
   ),
-  entry(
+  stackEntry(
     {
       name: 'MyLanguage',
       titleKey: 'staff.language.title',
