@@ -1,5 +1,6 @@
 import type {Role} from '@reception/core/api/staff';
 import type {ParseKeys} from 'i18next';
+import {ADMIN_ENTRIES} from 'screens/admin/navigators/adminEntries';
 import {PARKING_ENTRY} from '../parking/parkingEntry';
 import type {DrawerEntry} from './drawerEntry';
 import {
@@ -19,7 +20,10 @@ const DESK: DrawerGroup = {
   entries: [...VISITS.entries, PARKING_ENTRY, COLLEAGUES_ENTRY],
 };
 const MINE: DrawerGroup = {titleKey: 'staff.drawer.mine', entries: MY_ENTRIES};
-const ADMIN: DrawerGroup = {titleKey: 'staff.drawer.admin', entries: []};
+const ADMIN: DrawerGroup = {
+  titleKey: 'staff.drawer.admin',
+  entries: ADMIN_ENTRIES,
+};
 
 /** What each role finds in the drawer. */
 export const DRAWER_GROUPS: Record<Role, DrawerGroup[]> = {
