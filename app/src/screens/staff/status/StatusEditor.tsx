@@ -1,8 +1,4 @@
-import {
-  presence,
-  status as statuses,
-  type Staff,
-} from '@reception/core/api/staff';
+import {status as statuses, type Staff} from '@reception/core/api/staff';
 import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from 'components/Banner';
@@ -16,29 +12,12 @@ import {useSchemaForm, type Refusal} from 'components/form/useSchemaForm';
 import {Switch} from 'components/Switch';
 import {TextField} from 'components/TextField';
 import {Page} from 'layouts/Page';
-import {serverNow} from 'services/clock';
 import {showMessage} from 'store/feedback/slice';
 import {useAppDispatch, useAppSelector} from 'store/hooks';
 import {setPresence} from 'store/people/sagas';
 import {useRequest} from 'store/requests';
 import {selectMe} from 'store/session/selectors';
-
-const schema = presence
-  .omit({isIn: true})
-  // What a hidden field still holds is not saved.
-  .overwrite(({status, statusText, statusUntil}) => ({
-    status,
-    statusText: status === 'custom' ? statusText : null,
-    statusUntil: status === 'available' ? null : statusUntil,
-  }))
-  .refine(({status, statusText}) => status !== 'custom' || statusText, {
-    path: ['statusText'],
-    params: {problem: 'required'},
-  })
-  .refine(
-    ({statusUntil}) => !statusUntil || Date.parse(statusUntil) > serverNow(),
-    {path: ['statusUntil'], params: {problem: 'staff.status.untilPassed'}},
-  );
+import {statusForm} from './statusForm';
 
 /** One person's presence, which is saved at once, and their status. */
 export function StatusEditor({person}: {person: Staff}): ReactElement {
@@ -50,7 +29,7 @@ export function StatusEditor({person}: {person: Staff}): ReactElement {
   const [save, saving] = useRequest(setPresence);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const form = useSchemaForm(
-    schema,
+    statusForm,
     {status, statusText, statusUntil},
     refusal,
   );
