@@ -1,11 +1,8 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {createStackNavigator} from '@react-navigation/stack';
 import type {ParseKeys} from 'i18next';
-import mapValues from 'lodash/mapValues';
 import {useCallback, type ComponentType, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {DrawerEntry} from 'screens/staff/navigators/drawerEntry';
-import {stackOptions} from 'screens/staff/navigators/stackOptions';
+import {stackEntry} from 'screens/staff/navigators/stackEntry';
 import {officeOutdated} from 'store/admin/slice';
 import {useAppDispatch} from 'store/hooks';
 import type {LiveList} from 'store/liveList';
@@ -13,7 +10,6 @@ import {OfficeGate} from '../components/OfficeGate';
 import type {AdminRoutes, AdminTab} from './routes';
 
 const PATHS: Record<string, string> = {
-  Main: '',
   Add: 'new',
   Import: 'import',
   Edit: ':id',
@@ -28,20 +24,34 @@ interface Tab extends Pick<DrawerEntry, 'titleKey' | 'icon' | 'path'> {
   list?: Pick<LiveList<unknown>, 'refreshed'>;
 }
 
+const gated = (Screen: ComponentType): ComponentType =>
+  function Gated() {
+    return (
+      <OfficeGate>
+        <Screen />
+      </OfficeGate>
+    );
+  };
+
 /** One admin tab as a drawer item with a stack of its own. */
 export function createAdminEntry({
   main,
-  others,
+  others = {},
   list,
-  ...entry
+  ...item
 }: Tab): DrawerEntry {
-  const Stack = createStackNavigator();
-  const screens = {Main: [main, entry.titleKey] as const, ...others};
+  const entry = stackEntry({...item, path: `admin/${item.path}`}, [
+    {name: 'Main', component: gated(main)},
+    ...Object.entries(others).map(([name, [component, titleKey]]) => ({
+      name,
+      titleKey,
+      path: PATHS[name],
+      component: gated(component),
+    })),
+  ]);
 
   function AdminStack(): ReactElement {
-    const {t} = useTranslation();
     const dispatch = useAppDispatch();
-
     // On entering the tab, but not on coming back from a form, where the list keeps its place.
     useFocusEffect(
       useCallback(() => {
@@ -51,27 +61,8 @@ export function createAdminEntry({
         }
       }, [dispatch]),
     );
-
-    return (
-      <Stack.Navigator
-        screenOptions={stackOptions}
-        screenLayout={({children}) => <OfficeGate>{children}</OfficeGate>}>
-        {Object.entries(screens).map(([name, [component, titleKey]]) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component}
-            options={{title: t(titleKey)}}
-          />
-        ))}
-      </Stack.Navigator>
-    );
+    return <entry.component />;
   }
 
-  return {
-    ...entry,
-    path: `admin/${entry.path}`,
-    component: AdminStack,
-    screens: mapValues(screens, (_, name) => PATHS[name]),
-  };
+  return {...entry, component: AdminStack};
 }
