@@ -1,0 +1,76 @@
+import {parkingApi} from '@reception/core/api/parking';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {pass} from '../../support/app';
+import {drawerItem, openDesk, openItem, page} from '../../support/host';
+import {NO_ANSWER} from '../../support/standIn';
+import {inHours, ticket} from '../../support/tickets';
+import {press, type} from '../../support/visitor';
+
+const rows = () => screen.queryAllByTestId('ticket-row');
+
+async function openParking(tickets = () => [ticket()]) {
+  const desk = await openDesk({me: {role: 'receptionist'}});
+  const items = tickets();
+  desk.server.on(parkingApi.list, page(items)).on(parkingApi.get, items[0]);
+  await openItem('Parking');
+  return desk;
+}
+
+async function openFirst() {
+  fireEvent.press(rows()[0]);
+  await pass(1000);
+}
+
+test('an employee has no Parking item', async () => {
+  await openDesk();
+  expect(drawerItem('Inbox')).not.toBeNull();
+  expect(drawerItem('Parking')).toBeNull();
+});
+
+test('new tickets come first, and a late event undoes no change', async () => {
+  const desk = await openParking();
+  expect(screen.queryByText('Attendant links')).toBeNull();
+  const second = ticket({id: 'ticket-2', plate: 'XYZ-9'});
+  await desk.emit('parking.changed', {...second, state: 'void', version: 1});
+  await desk.emit('parking.changed', second);
+  expect(rows()).toHaveLength(2);
+  expect(rows()[0]).toHaveTextContent(/XYZ-9.*Void/);
+});
+
+test('a ticket runs out on screen with no event', async () => {
+  await openParking(() => [
+    ticket({validUntil: inHours(0.005), hostName: null}),
+  ]);
+  expect(rows()[0]).toHaveTextContent(/Former employee.*Valid/);
+  await pass(30_000);
+  expect(rows()[0]).toHaveTextContent(/Run out/);
+});
+
+test('a search keeps out new tickets that it does not match', async () => {
+  const desk = await openParking();
+  await type('Plate or ticket number', 'abc 1');
+  await pass(1000);
+  await desk.emit('parking.changed', ticket({id: 'ticket-2', plate: 'XYZ-9'}));
+  expect(desk.server.calls(parkingApi.list).at(-1).query.q).toBe('abc 1');
+  expect(rows()).toHaveLength(1);
+});
+
+test('a failed extension is told and changes nothing', async () => {
+  const {server} = await openParking();
+  server.on(parkingApi.extend, NO_ANSWER);
+  await openFirst();
+  await press('Extend');
+  fireEvent.press(screen.getByTestId('confirm-extension'));
+  await pass();
+  expect(screen.getByText(/No connection/)).toBeOnTheScreen();
+  expect(screen.queryByText('Ticket extended')).toBeNull();
+});
+
+test('nothing is voided without the confirmation', async () => {
+  const {server} = await openParking();
+  server.on(parkingApi.void, ticket({state: 'void', version: 1}));
+  await openFirst();
+  await press('Void ticket');
+  await press('Cancel');
+  expect(server.calls(parkingApi.void)).toHaveLength(0);
+});
