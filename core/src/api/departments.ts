@@ -16,6 +16,14 @@ export const departmentApi = {
     query: searchQuery.extend({subCompanyId: id.optional()}),
     response: page(department),
   },
+  get: {
+    method: 'GET',
+    path: '/departments/:id',
+    summary: 'One department',
+    callers: 'admin',
+    params: byId,
+    response: department,
+  },
   create: {
     method: 'POST',
     path: '/departments',

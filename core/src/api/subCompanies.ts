@@ -39,6 +39,14 @@ export const subCompanyApi = {
     query: searchQuery,
     response: page(subCompany),
   },
+  get: {
+    method: 'GET',
+    path: '/sub-companies/:id',
+    summary: 'One sub-company',
+    callers: 'admin',
+    params: byId,
+    response: subCompany,
+  },
   create: {
     method: 'POST',
     path: '/sub-companies',

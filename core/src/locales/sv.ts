@@ -1,0 +1,5 @@
+import defaultReplies from './sv/defaultReplies.json';
+import notices from './sv/notices.json';
+import replyPage from './sv/replyPage.json';
+
+export default {defaultReplies, notices, replyPage};

@@ -1,0 +1,21 @@
+import {defineConfig} from '@playwright/test';
+import {chromiumOnPath} from './scripts/lib/chromium.js';
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '**/*.spec.js',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '50%',
+  timeout: 90_000,
+  expect: {timeout: 15_000},
+  reporter: 'list',
+  use: {
+    viewport: {width: 1280, height: 800},
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {executablePath: chromiumOnPath()},
+  },
+});

@@ -1,0 +1,83 @@
+import type {Language} from '@reception/core/text/languages';
+import type {Covering} from '@reception/core/visits/routing';
+import {fromJson} from '../database/columns';
+import type {Db} from '../database/database';
+import type {KioskRow} from '../database/tables';
+import {hashToken, randomToken} from '../lib/tokens';
+
+export interface KioskCaller {
+  kind: 'kiosk';
+  id: string;
+  name: string;
+  subCompanyIds: string[];
+  outside: boolean;
+}
+
+export interface StaffCaller extends Covering {
+  kind: 'staff';
+  id: string;
+  sessionId: string;
+  language: Language;
+}
+
+export type Caller = KioskCaller | StaffCaller;
+
+declare module '../database/bus' {
+  interface Events {
+    /** A kiosk's or a person's tokens were withdrawn; with `sessionId`, only that sign-in's. */
+    'access.revoked': {id: string; sessionId?: string};
+    /** A person's role or coverage changed. */
+    'access.changed': {id: string};
+  }
+}
+
+const KIOSK_PREFIX = 'kiosk_';
+
+export function newKioskToken(): string {
+  return KIOSK_PREFIX + randomToken();
+}
+
+export function kioskCaller(row: KioskRow): KioskCaller {
+  return {
+    kind: 'kiosk',
+    id: row.id,
+    name: row.name,
+    subCompanyIds: fromJson(row.subCompanyIds),
+    outside: row.outside === 1,
+  };
+}
+
+/** Tokens are looked up on every request, so that withdrawing one takes effect at once. */
+export async function identify(
+  db: Db,
+  token: string,
+  now: number,
+): Promise<Caller | null> {
+  const hash = hashToken(token);
+  if (token.startsWith(KIOSK_PREFIX)) {
+    const kiosk = await db
+      .selectFrom('kiosk')
+      .selectAll()
+      .where('tokenHash', '=', hash)
+      .executeTakeFirst();
+    return kiosk ? kioskCaller(kiosk) : null;
+  }
+  const person = await db
+    .selectFrom('sessionToken')
+    .innerJoin('staff', 'staff.id', 'staffId')
+    .select([
+      'id',
+      'sessionId',
+      'role',
+      'subCompanyId',
+      'receptionFor',
+      'language',
+    ])
+    .where('hash', '=', hash)
+    .where('kind', '=', 'access')
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+  return person
+    ? {...person, kind: 'staff', receptionFor: fromJson(person.receptionFor)}
+    : null;
+}

@@ -1,0 +1,68 @@
+import type {Tokens} from '@reception/core/api/accounts';
+import {DAY_MS} from '@reception/core/time/durations';
+import type {Tx} from '../database/database';
+import {lockOrganisation} from '../database/serverState';
+import type {InvitationRow} from '../database/tables';
+import {ApiError} from '../lib/apiError';
+import {hashToken, randomToken} from '../lib/tokens';
+import type {Services} from '../services';
+import {hashPassword, storePassword} from './passwords';
+import {endSessions, startSession} from './sessions';
+
+export const INVITATION_LIFE_MS = 7 * DAY_MS;
+
+export function invitationLink(baseUrl: string, token: string): string {
+  return `${baseUrl}/app/password?token=${token}`;
+}
+
+export async function createInvitation(
+  {db}: Tx,
+  staffId: string,
+  now: number,
+): Promise<string> {
+  const token = randomToken();
+  await db
+    .insertInto('invitation')
+    .values({
+      hash: hashToken(token),
+      staffId,
+      expiresAt: now + INVITATION_LIFE_MS,
+    })
+    .execute();
+  return token;
+}
+
+export async function acceptInvitation(
+  {database, clock}: Services,
+  {token, password}: {token: string; password: string},
+): Promise<Tokens> {
+  async function usable({db}: Pick<Tx, 'db'>): Promise<InvitationRow> {
+    const invitation = await db
+      .selectFrom('invitation')
+      .selectAll()
+      .where('hash', '=', hashToken(token))
+      .executeTakeFirst();
+    if (!invitation) {
+      throw new ApiError('unknown_link');
+    }
+    if (invitation.expiresAt <= clock.now()) {
+      throw new ApiError('link_expired');
+    }
+    return invitation;
+  }
+
+  // Hashing is slow on purpose, so a wrong link is refused first.
+  await usable(database);
+  const passwordHash = await hashPassword(password);
+  return database.write(async (tx) => {
+    await lockOrganisation(tx);
+    const {staffId} = await usable(tx);
+    await tx.db
+      .deleteFrom('invitation')
+      .where('staffId', '=', staffId)
+      .execute();
+    await storePassword(tx, staffId, passwordHash);
+    await endSessions(tx, staffId);
+    return startSession(tx, staffId, clock.now());
+  });
+}

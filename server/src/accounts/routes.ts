@@ -1,0 +1,64 @@
+import {accountApi, type Me} from '@reception/core/api/accounts';
+import type {FastifyInstance} from 'fastify';
+import pick from 'lodash/pick';
+import {route} from '../http/route';
+import {iso} from '../lib/clock';
+import {readOrganisation} from '../organisation/organisation';
+import type {Services} from '../services';
+import {updatePerson} from '../staff/editing';
+import {readRecord} from '../staff/records';
+import {invite, inviteBatch, mailResetLink} from './invitationMail';
+import {acceptInvitation} from './invitations';
+import {checkCredentials} from './passwords';
+import {endSessions, refreshSession, startSession} from './sessions';
+import {setUp} from './setup';
+
+export function accountRoutes(app: FastifyInstance, services: Services): void {
+  const {database, clock} = services;
+  const {db, write} = database;
+
+  async function readMe(id: string): Promise<Me> {
+    return {
+      ...(await readRecord(services, id)),
+      organisation: pick(
+        await readOrganisation(db),
+        'name',
+        'timezone',
+        'defaultLanguage',
+        'languages',
+      ),
+      serverTime: iso(clock.now()),
+    };
+  }
+
+  route(app, accountApi.setUp, ({body, request}) =>
+    setUp(services, body, request.ip),
+  );
+  route(app, accountApi.signIn, async ({body, request}) => {
+    const {staffId} = await checkCredentials(services, body, request.ip);
+    return write((tx) => startSession(tx, staffId, clock.now()));
+  });
+  route(app, accountApi.refresh, ({body}) =>
+    write((tx) => refreshSession(tx, body.refreshToken, clock.now())),
+  );
+  route(app, accountApi.signOut, ({caller}) =>
+    write((tx) => endSessions(tx, caller.id, caller.sessionId)),
+  );
+  route(app, accountApi.setPassword, ({body}) =>
+    acceptInvitation(services, body),
+  );
+  route(app, accountApi.forgotPassword, ({body, request}) =>
+    mailResetLink(services, body.email, request.ip),
+  );
+  route(app, accountApi.me, ({caller}) => readMe(caller.id));
+  route(app, accountApi.updateMe, async ({caller, body}) => {
+    await write((tx) => updatePerson(tx, caller.id, body));
+    return readMe(caller.id);
+  });
+  route(app, accountApi.invite, ({params, request}) =>
+    invite(services, params.id, `${request.protocol}://${request.host}`),
+  );
+  route(app, accountApi.inviteAll, ({query}) =>
+    inviteBatch(services, query.after),
+  );
+}

@@ -1,0 +1,56 @@
+import {fileURLToPath} from 'node:url';
+import {setupToken} from '../accounts/setup';
+import {openDatabase} from '../database/open';
+import {systemClock} from '../lib/clock';
+import {createLog} from '../lib/log';
+import {loadSecret} from '../lib/secret';
+import type {Settings} from '../lib/settings';
+import {startServer, type Parts, type Server} from '../server';
+import {print} from './print';
+
+function stopOnSignal({stop, services: {log}}: Server): void {
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGTERM', 'SIGINT']) {
+    process.on(signal, async () => {
+      log.info({signal}, 'Stopping');
+      // Under npm, Ctrl+C arrives twice.
+      await (stopping ??= stop());
+      process.exit(0);
+    });
+  }
+}
+
+async function startOffice(
+  parts: Omit<Parts, 'secret' | 'database'>,
+): Promise<{server: Server; greeting: string}> {
+  const {settings, log} = parts;
+  const database = await openDatabase(settings, log);
+  const server = await startServer({
+    ...parts,
+    database,
+    secret: loadSecret(settings),
+  });
+  const address = settings.publicUrl ?? server.url;
+  const token = await setupToken(server.services);
+  const lines = [`Office Reception is running at ${address}`];
+  if (token) {
+    lines.push(
+      `Set it up with this link, which works once: ${address}/app/setup?token=${encodeURIComponent(token)}`,
+    );
+  }
+  return {server, greeting: lines.join('\n')};
+}
+
+export async function serve(settings: Settings, demo: boolean): Promise<void> {
+  const start = demo
+    ? (await import('../demo/startDemo')).startDemo
+    : startOffice;
+  const {server, greeting} = await start({
+    settings,
+    clock: systemClock,
+    log: createLog(process.stderr),
+    webRoot: fileURLToPath(new URL('./web', import.meta.url)),
+  });
+  stopOnSignal(server);
+  print(greeting);
+}

@@ -1,0 +1,48 @@
+import {EventEmitter} from 'node:events';
+import type {Logger} from 'pino';
+
+/** Each subject adds its own events here, by declaration merging. Keep them under 8 kB. */
+export interface Events {
+  /** This process did not hear the others for a while. */
+  missed: null;
+}
+
+export type EventName = keyof Events;
+
+export interface BusEvent {
+  name: EventName;
+  data: Events[EventName];
+  /** Not passed on to other processes. */
+  hereOnly: boolean;
+}
+
+/** Events are hints, heard after their write has committed. */
+export class Bus {
+  private readonly emitter = new EventEmitter({captureRejections: true});
+
+  constructor(private readonly log: Logger) {
+    this.emitter.setMaxListeners(0);
+    this.emitter.on('error', (err: unknown) => this.report(err));
+  }
+
+  /** Returns the function that stops listening. */
+  on<Name extends EventName>(
+    name: Name,
+    listener: (data: Events[Name]) => void | Promise<void>,
+  ): () => void {
+    this.emitter.on(name, listener);
+    return () => this.emitter.off(name, listener);
+  }
+
+  emit({name, data}: Pick<BusEvent, 'name' | 'data'>): void {
+    try {
+      this.emitter.emit(name, data);
+    } catch (err) {
+      this.report(err);
+    }
+  }
+
+  private report(err: unknown): void {
+    this.log.error({err}, 'An event could not be handled');
+  }
+}

@@ -1,0 +1,33 @@
+import type {Kysely} from 'kysely';
+import type {Bus, BusEvent, EventName, Events} from './bus';
+import type {Tables} from './tables';
+
+export type Db = Kysely<Tables>;
+
+export interface Database {
+  /** For reading. Inside a write use the write's own `db`: this one would wait for it. */
+  db: Db;
+  /** Runs the work as one transaction, durable when the promise resolves. */
+  write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
+  bus: Bus;
+  /** Whether other server processes may be using it too. */
+  isShared: boolean;
+  /** Marks it as in use until it is closed, or throws if it cannot be used so. */
+  occupy(purpose: 'serve' | 'restore'): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** A write in progress, with the events to send once it has committed. */
+export class Tx {
+  readonly events: BusEvent[] = [];
+
+  constructor(readonly db: Db) {}
+
+  publish<Name extends EventName>(name: Name, data: Events[Name]): void {
+    this.events.push({name, data, hereOnly: false});
+  }
+
+  publishHere<Name extends EventName>(name: Name, data: Events[Name]): void {
+    this.events.push({name, data, hereOnly: true});
+  }
+}

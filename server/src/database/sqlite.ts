@@ -1,0 +1,96 @@
+import {closeSync, openSync} from 'node:fs';
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteAdapter,
+  SqliteDriver,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type DatabaseConnection,
+} from 'kysely';
+import {LRUCache} from 'lru-cache';
+import type {Logger} from 'pino';
+import {UsageError} from '../lib/apiError';
+import {Bus} from './bus';
+import type {Database} from './database';
+import {groupCommit} from './groupCommit';
+import type {Tables} from './tables';
+
+export const IN_MEMORY = ':memory:';
+
+class WritingDriver extends SqliteDriver {
+  override async beginTransaction(
+    connection: DatabaseConnection,
+  ): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+/** Without this, a failed migration would leave half a schema. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+/** The system drops this lock when its process ends, however that happens. */
+function lockBeside(path: string): Sqlite.Database {
+  const lock = new Sqlite(`${path}.lock`, {timeout: 0});
+  try {
+    lock.pragma('journal_mode = memory');
+    return lock.exec('begin exclusive');
+  } catch (error) {
+    lock.close();
+    throw error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY'
+      ? new UsageError(`A running server is using ${path}. Stop it first.`)
+      : error;
+  }
+}
+
+export function openSqlite(path: string, log: Logger): Database {
+  if (path !== IN_MEMORY) {
+    // SQLite gives its journal files the mode of the main one.
+    closeSync(openSync(path, 'a', 0o600));
+  }
+  const file = new Sqlite(path);
+  file.pragma('journal_mode = wal');
+  file.pragma('synchronous = full');
+  file.pragma('foreign_keys = on');
+  file.pragma('secure_delete = fast');
+
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    maxSize: 200_000,
+    sizeCalculation: (_statement, sql) => sql.length,
+    memoMethod: (sql) => file.prepare(sql),
+  });
+  const database = {
+    prepare: (sql: string) => statements.memo(sql),
+    close: () => file.close(),
+  };
+  const db = new Kysely<Tables>({
+    dialect: {
+      createDriver: () => new WritingDriver({database}),
+      createAdapter: () => new TransactionalAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (kysely) => new SqliteIntrospector(kysely),
+    },
+  });
+  const bus = new Bus(log);
+  let lock: Sqlite.Database | undefined;
+
+  return {
+    db,
+    bus,
+    write: groupCommit(file, db, bus),
+    isShared: false,
+    async occupy() {
+      lock = path === IN_MEMORY ? undefined : lockBeside(path);
+    },
+    async close() {
+      await db.destroy();
+      file.close();
+      lock?.close();
+    },
+  };
+}

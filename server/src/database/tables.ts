@@ -1,0 +1,204 @@
+import type {FailureReason} from '@reception/core/api/deliveries';
+import type {Channel, Role, Status} from '@reception/core/api/staff';
+import type {Language, Translations} from '@reception/core/text/languages';
+import type {VisitState} from '@reception/core/visits/states';
+import type {Flag, Json} from './columns';
+import type {ParkingTables} from './parkingTables';
+
+export interface ServerStateRow {
+  id: 1;
+  /** Raised by every change to the staff list. */
+  revision: number;
+  /** Changed by a restore, so that kiosks drop their copy. */
+  epoch: string;
+  setupToken: string | null;
+}
+
+export interface OrganisationRow {
+  id: string;
+  name: string;
+  defaultLanguage: Language;
+  languages: Json<Language[]>;
+  hiddenMinChars: number;
+  nightStart: string | null;
+  nightEnd: string | null;
+  timezone: string;
+  replyTimeoutSec: number;
+  country: string | null;
+  eraseAfterDays: number | null;
+}
+
+export interface SubCompanyRow {
+  id: string;
+  orgId: string;
+  name: string;
+  sortName: string;
+  logoUrl: string | null;
+  backgroundUrl: string | null;
+  welcomeText: Json<Translations>;
+  wifiSsid: string | null;
+  wifiPassword: string | null;
+  parkingHours: number | null;
+}
+
+export interface DepartmentRow {
+  id: string;
+  subCompanyId: string;
+  name: string;
+  sortName: string;
+}
+
+export interface ImageRow {
+  id: string;
+  contentType: string;
+  bytes: Buffer;
+  createdAt: number;
+}
+
+export interface StaffRow {
+  id: string;
+  authUserId: string | null;
+  subCompanyId: string | null;
+  departmentId: string | null;
+  firstName: string;
+  lastName: string;
+  sortName: string;
+  photoUrl: string | null;
+  phone: string | null;
+  email: string | null;
+  channels: Json<Channel[]>;
+  role: Role;
+  receptionFor: Json<string[]>;
+  hidden: Flag;
+  isIn: Flag;
+  status: Status;
+  statusText: string | null;
+  statusUntil: number | null;
+  language: Language;
+}
+
+/** When a person last changed, for each sub-company that they are or were in ('' for none). */
+export interface DirectoryEntryRow {
+  subCompanyId: string;
+  staffId: string;
+  revision: number;
+}
+
+export interface QuickReplyRow {
+  id: string;
+  staffId: string | null;
+  text: Json<Translations>;
+  order: number;
+}
+
+export interface AccountRow {
+  id: string;
+  staffId: string;
+  passwordHash: string;
+}
+
+export interface SessionTokenRow {
+  hash: string;
+  sessionId: string;
+  staffId: string;
+  kind: 'access' | 'refresh';
+  expiresAt: number;
+}
+
+export interface InvitationRow {
+  hash: string;
+  staffId: string;
+  expiresAt: number;
+}
+
+export interface AttemptRow {
+  key: string;
+  count: number;
+  resetAt: number;
+}
+
+export interface KioskRow {
+  id: string;
+  name: string;
+  sortName: string;
+  subCompanyIds: Json<string[]>;
+  outside: Flag;
+  helpPhone: string | null;
+  pairingCode: string | null;
+  pairingExpiresAt: number | null;
+  tokenHash: string | null;
+  lastSeen: number | null;
+  online: Flag;
+  lastNoticeAt: number;
+}
+
+/** It keeps its kiosk's name and its sub-company, and outlives both and its host. */
+export interface VisitRow {
+  id: string;
+  kioskId: string;
+  kioskName: string;
+  subCompanyId: string;
+  hostId: string | null;
+  visitorName: string;
+  company: string | null;
+  partySize: number;
+  isGroup: Flag;
+  language: Language;
+  state: VisitState;
+  version: number;
+  /** 1 after "Try reception". */
+  round: number;
+  /** How far the current round's Deliveries have come. */
+  reach: 'pending' | 'delivered' | 'unreachable';
+  viaReception: Flag;
+  createdAt: number;
+  expiresAt: number;
+  /** `expiresAt` while the visit is open, so that its index stays small. */
+  dueAt: number | null;
+  replyText: string | null;
+  replyTranslations: Json<Translations> | null;
+  repliedBy: string | null;
+  repliedAt: number | null;
+}
+
+export interface DeliveryRow {
+  id: string;
+  visitId: string;
+  visitCreatedAt: number;
+  staffId: string;
+  round: number;
+  channel: Channel;
+  state: 'queued' | 'sent' | 'failed';
+  /** Until when a process is working on it; `null` once it is settled. */
+  leasedUntil: number | null;
+  providerId: string | null;
+  reason: FailureReason | null;
+  error: string | null;
+}
+
+export interface ReplyTokenRow {
+  hash: string;
+  visitId: string;
+  deliveryId: string;
+  staffId: string;
+  expiresAt: number;
+}
+
+export interface Tables extends ParkingTables {
+  serverState: ServerStateRow;
+  organisation: OrganisationRow;
+  subCompany: SubCompanyRow;
+  department: DepartmentRow;
+  image: ImageRow;
+  staff: StaffRow;
+  directoryEntry: DirectoryEntryRow;
+  quickReply: QuickReplyRow;
+  account: AccountRow;
+  sessionToken: SessionTokenRow;
+  invitation: InvitationRow;
+  attempt: AttemptRow;
+  kiosk: KioskRow;
+  visit: VisitRow;
+  delivery: DeliveryRow;
+  replyToken: ReplyTokenRow;
+}

@@ -1,0 +1,30 @@
+import {DAY_MS} from '@reception/core/time/durations';
+import {findOrganisation} from './organisation/organisation';
+import type {Services} from './services';
+import {eraseVisitorsBefore} from './visits/erase';
+
+/** For this long a link says that it is too old, rather than unknown. */
+const KEEP_OLD_LINKS_MS = 30 * DAY_MS;
+
+async function removeOldTokens({database, clock}: Services): Promise<void> {
+  const now = clock.now();
+  await database.write(async ({db}) => {
+    await db.deleteFrom('sessionToken').where('expiresAt', '<', now).execute();
+    await db.deleteFrom('attempt').where('resetAt', '<', now).execute();
+    for (const table of ['invitation', 'replyToken'] as const) {
+      await db
+        .deleteFrom(table)
+        .where('expiresAt', '<', now - KEEP_OLD_LINKS_MS)
+        .execute();
+    }
+  });
+}
+
+export async function keepHouse(services: Services): Promise<void> {
+  await removeOldTokens(services);
+  const days = (await findOrganisation(services.database.db))?.eraseAfterDays;
+  if (days) {
+    const before = services.clock.now() - days * DAY_MS;
+    await eraseVisitorsBefore(services, before);
+  }
+}

@@ -1,0 +1,97 @@
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import {MINUTE_MS} from '@reception/core/time/durations';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+} from 'fastify';
+import {
+  jsonSchemaTransform,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import {ApiError} from '../lib/apiError';
+import type {Settings} from '../lib/settings';
+import {VERSION} from '../lib/version';
+import type {Services} from '../services';
+import {sendFailure} from './errors';
+import {guardRoutes, OPEN_TO_ANYONE} from './guard';
+
+export const MAX_BODY_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
+
+function readBodies(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    {parseAs: 'string'},
+    (request, body, done) =>
+      body ? parseJson(request, body, done) : done(null, undefined),
+  );
+  app.addContentTypeParser<string>(
+    'application/x-www-form-urlencoded',
+    {parseAs: 'string'},
+    (_request, body, done) =>
+      done(null, Object.fromEntries(new URLSearchParams(body))),
+  );
+  // A gateway may report a failure in any format; only the address matters.
+  app.addContentTypeParser('*', {parseAs: 'buffer'}, (_request, _body, done) =>
+    done(null, undefined),
+  );
+}
+
+function secureHeaders(app: FastifyInstance, {sentryDsn}: Settings): void {
+  app.register(helmet, {
+    // HTTPS is the proxy's matter: plain HTTP on a LAN must keep working.
+    strictTransportSecurity: false,
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        fontSrc: ["'self'", 'data:'],
+        connectSrc: [
+          "'self'",
+          ...(sentryDsn ? [new URL(sentryDsn).origin] : []),
+        ],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'self'"],
+      },
+    },
+  });
+}
+
+/** Fastify with all that every route shares: limits, headers, rights, errors and OpenAPI. */
+export async function createApp(services: Services): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: services.log as FastifyBaseLogger,
+    logController: new LogController({disableRequestLogging: true}),
+    trustProxy: services.settings.trustProxy ?? false,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendFailure,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(() => JSON.stringify);
+  app.setErrorHandler(sendFailure);
+  app.setNotFoundHandler(() => {
+    throw new ApiError('not_found', {message: 'There is no such route.'});
+  });
+  readBodies(app);
+  secureHeaders(app, services.settings);
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: {title: 'Office Reception', version: VERSION},
+      components: {securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}}},
+    },
+    transform: jsonSchemaTransform,
+  });
+  guardRoutes(app, services);
+  app.get('/openapi.json', OPEN_TO_ANYONE, async () => app.swagger());
+  return app;
+}

@@ -1,0 +1,51 @@
+import type {Failure} from '@reception/core/api/errors';
+import {SECOND_MS} from '@reception/core/time/durations';
+import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import {databaseFault} from '../database/faults';
+import {ApiError} from '../lib/apiError';
+
+function explain(error: FastifyError, request: FastifyRequest): ApiError {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  const [issue] = error.validation ?? [];
+  if (issue) {
+    const field = issue.instancePath.slice(1).replaceAll('/', '.');
+    return new ApiError('invalid', {
+      field: field || undefined,
+      message: `${field || error.validationContext}: ${issue.message}`,
+    });
+  }
+  if (error.statusCode === 413) {
+    return new ApiError('too_large', {
+      message: `The body is larger than ${request.routeOptions.bodyLimit} bytes.`,
+    });
+  }
+  if (error.statusCode && error.statusCode < 500) {
+    return new ApiError('invalid', {message: error.message});
+  }
+  return new ApiError(databaseFault(error) ?? 'internal');
+}
+
+export function sendFailure(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const {status, code, message, details} = explain(error, request);
+  // The route's pattern is logged, never its address, which may hold a token.
+  const where = {method: request.method, route: request.routeOptions.url, code};
+  if (status >= 500) {
+    request.log.error({...where, err: error}, 'A request failed');
+  } else {
+    request.log.info(where, 'A request was refused');
+  }
+  if (details.retryAfterMs !== undefined) {
+    reply.header(
+      'retry-after',
+      Math.max(1, Math.ceil(details.retryAfterMs / SECOND_MS)),
+    );
+  }
+  const failure: Failure = {error: {code, message, field: details.field}};
+  return reply.status(status).send(failure);
+}

@@ -1,0 +1,77 @@
+import type {
+  Callers,
+  Endpoint,
+  Received,
+  Result,
+} from '@reception/core/api/endpoint';
+import {failure} from '@reception/core/api/errors';
+import type {FastifyInstance, FastifyRequest, RouteOptions} from 'fastify';
+import pickBy from 'lodash/pickBy';
+import * as z from 'zod';
+import type {Caller, KioskCaller, StaffCaller} from '../access/caller';
+
+interface CallerOf extends Record<Callers, Caller | null> {
+  anyone: null;
+  kiosk: KioskCaller;
+  kioskOrStaff: Caller;
+  staff: StaffCaller;
+  reception: StaffCaller;
+  admin: StaffCaller;
+}
+
+export type Call<E extends Endpoint> = Received<E> & {
+  caller: CallerOf[E['callers']];
+  request: FastifyRequest;
+  file: E extends {maxFileBytes: number} ? Buffer : never;
+};
+
+/** Serves one of core's endpoints. The handler gets an allowed caller and parsed input. */
+export function route<E extends Endpoint>(
+  app: FastifyInstance,
+  endpoint: E,
+  handle: (call: Call<E>) => Promise<Result<E>>,
+): void {
+  const {method, path, summary, callers, response, maxFileBytes} = endpoint;
+  const options: RouteOptions = {
+    method,
+    url: path,
+    config: {callers},
+    bodyLimit: maxFileBytes,
+    schema: pickBy({
+      summary,
+      description: `Caller: ${callers}.${maxFileBytes ? ` The body is the file itself, of ${maxFileBytes} bytes at most.` : ''}`,
+      security: callers === 'anyone' ? [] : [{bearer: []}],
+      params: endpoint.params,
+      querystring: endpoint.query,
+      body: endpoint.body,
+      response: {
+        ...(response ? {200: response} : {204: z.undefined()}),
+        default: failure,
+      },
+    }),
+    async handler(request, reply) {
+      const {caller, params, query, body} = request;
+      const file = maxFileBytes && (body ?? Buffer.alloc(0));
+      const call = {caller, params, query, body, file, request};
+      const result = await handle(call as unknown as Call<E>);
+      return reply
+        .status(response ? 200 : 204)
+        .header('cache-control', 'no-store')
+        .send(result);
+    },
+  };
+
+  if (!maxFileBytes) {
+    app.route(options);
+    return;
+  }
+  app.register(async (uploads) => {
+    uploads.removeAllContentTypeParsers();
+    uploads.addContentTypeParser(
+      '*',
+      {parseAs: 'buffer'},
+      (_request, bytes, done) => done(null, bytes),
+    );
+    uploads.route(options);
+  });
+}

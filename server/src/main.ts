@@ -1,0 +1,66 @@
+#!/usr/bin/env node
+import {existsSync} from 'node:fs';
+import {program} from 'commander';
+import pickBy from 'lodash/pickBy';
+import {GETTING_STARTED} from './cli/help';
+import {resetPassword} from './cli/resetPassword';
+import {serve} from './cli/serve';
+import {UsageError} from './lib/apiError';
+import {readSettings, type Settings} from './lib/settings';
+import {VERSION} from './lib/version';
+
+interface ServeOptions {
+  demo?: boolean;
+  host?: string;
+  port?: string;
+}
+
+function settings({demo, host, port}: ServeOptions = {}): Settings {
+  if (existsSync('.env')) {
+    process.loadEnvFile();
+  }
+  const {RECEPTION_HOST, RECEPTION_PORT} = process.env;
+  return readSettings({
+    // The demo must reach neither a real database nor a real gateway.
+    ...(demo ? {RECEPTION_HOST, RECEPTION_PORT} : process.env),
+    ...pickBy({RECEPTION_HOST: host, RECEPTION_PORT: port}),
+  });
+}
+
+program
+  .name('reception')
+  .description(
+    'Office Reception: a self-hosted visitor kiosk with staff notices and quick replies',
+  )
+  .version(VERSION)
+  .addHelpText('after', GETTING_STARTED);
+
+program
+  .command('serve')
+  .description('run the server and its web app')
+  .option('--demo', 'a sample company, in memory')
+  .option('--host <address>', 'the address to listen on')
+  .option('--port <number>', 'the port to listen on')
+  .action((options: ServeOptions) =>
+    serve(settings(options), Boolean(options.demo)),
+  );
+
+program
+  .command('reset-password <email>')
+  .description('print a link that sets a new password')
+  .action((email: string) => resetPassword(settings(), email));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // The system's and PostgreSQL's errors, such as a port in use, explain themselves too.
+  if (
+    error instanceof UsageError ||
+    (error instanceof Error && 'code' in error)
+  ) {
+    program.error(
+      error.message || String((error as NodeJS.ErrnoException).code),
+    );
+  }
+  throw error;
+}

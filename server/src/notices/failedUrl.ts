@@ -1,0 +1,60 @@
+import {byId, token} from '@reception/core/api/fields';
+import type {FastifyInstance} from 'fastify';
+import type * as z from 'zod';
+import {OPEN_TO_ANYONE} from '../http/guard';
+import {ApiError} from '../lib/apiError';
+import {hashToken, signToken} from '../lib/tokens';
+import type {Services} from '../services';
+import {settleDelivery} from '../visits/settle';
+
+export const GAVE_UP = {
+  state: 'failed',
+  reason: 'undelivered',
+  error: 'The gateway could not deliver the message.',
+  late: true,
+} as const;
+
+declare module '../database/bus' {
+  interface Events {
+    /** A gateway gave up on a test notice, which has no row. */
+    'test.failed': {deliveryId: string};
+  }
+}
+
+const params = byId.extend({signature: token});
+
+function signatureOf({secret}: Services, deliveryId: string): string {
+  return signToken(secret, `failed ${deliveryId}`).slice(0, 22);
+}
+
+export function failedUrl(services: Services, deliveryId: string): string {
+  return `${services.settings.publicUrl ?? ''}/deliveries/${deliveryId}/failed/${signatureOf(services, deliveryId)}`;
+}
+
+export function failedUrlRoute(app: FastifyInstance, services: Services): void {
+  app.route<{Params: z.infer<typeof params>}>({
+    ...OPEN_TO_ANYONE,
+    method: ['GET', 'POST'],
+    url: '/deliveries/:id/failed/:signature',
+    schema: {hide: true, params},
+    exposeHeadRoute: false,
+    async handler({params: {id, signature}}) {
+      if (hashToken(signature) !== hashToken(signatureOf(services, id))) {
+        throw new ApiError('not_found');
+      }
+      await services.database.write(async (tx) => {
+        const delivery = await tx.db
+          .selectFrom('delivery')
+          .selectAll()
+          .where('id', '=', id)
+          .executeTakeFirst();
+        if (delivery) {
+          await settleDelivery(services, tx, delivery, GAVE_UP);
+        } else {
+          tx.publish('test.failed', {deliveryId: id});
+        }
+      });
+      return {};
+    },
+  });
+}

@@ -1,0 +1,105 @@
+import type {Channel} from '@reception/core/api/staff';
+import {pickText} from '@reception/core/text/languages';
+import {SECOND_MS} from '@reception/core/time/durations';
+import {hasAddress} from '@reception/core/visits/routing';
+import {pause} from '../lib/clock';
+import {readOrganisation} from '../organisation/organisation';
+import type {Services} from '../services';
+import {quickRepliesOf} from '../staff/quickReplies';
+import {failedUrl} from './failedUrl';
+import {
+  failed,
+  type Arrival,
+  type Channels,
+  type Recipient,
+  type SendResult,
+} from './noticeSender';
+
+export const KEEP_TRYING_MS = 10 * SECOND_MS;
+const FIRST_PAUSE_MS = SECOND_MS / 2;
+
+export interface Notice {
+  deliveryId: string;
+  channel: Channel;
+  recipient: Recipient;
+  arrival: Arrival;
+  link: string;
+}
+
+async function quickRepliesFor(
+  {database: {db}}: Services,
+  {id, language}: Recipient,
+): Promise<{id: string; text: string}[]> {
+  const {defaultLanguage} = await readOrganisation(db);
+  const replies = await quickRepliesOf(db, id);
+  return replies.map((reply) => ({
+    id: reply.id,
+    text: pickText(reply.text, language, defaultLanguage),
+  }));
+}
+
+/** Tries again after a passing failure, for about 10 s in all. */
+export async function sendWithRetries(
+  services: Services,
+  senders: Channels['senders'],
+  {deliveryId, channel, recipient, arrival, link}: Notice,
+  interrupted: AbortSignal,
+): Promise<SendResult> {
+  const {clock} = services;
+  const sender = senders[channel];
+  if (!sender) {
+    return failed(
+      'not_configured',
+      `No server is configured for the ${channel} channel.`,
+    );
+  }
+  if (!hasAddress(recipient, channel)) {
+    return failed(
+      'no_address',
+      `The recipient has no address for the ${channel} channel.`,
+    );
+  }
+
+  const giveUpAt = clock.now() + KEEP_TRYING_MS;
+  const giveUp = new AbortController();
+  const abort = (): void => giveUp.abort();
+  interrupted.addEventListener('abort', abort);
+  // A call has time limits of its own: ringing takes longer than this.
+  const cancelLimit =
+    channel === 'call' ? undefined : clock.after(KEEP_TRYING_MS, abort);
+  const attempt = {
+    deliveryId,
+    signal: giveUp.signal,
+    failedUrl: failedUrl(services, deliveryId),
+    quickReplies: () => quickRepliesFor(services, recipient),
+  };
+
+  try {
+    if (interrupted.aborted) {
+      abort();
+    }
+    for (let pauseMs = FIRST_PAUSE_MS; ; pauseMs *= 2) {
+      const result = await sender.send(
+        channel,
+        recipient,
+        arrival,
+        link,
+        attempt,
+      );
+      if (
+        result.state === 'sent' ||
+        !result.passing ||
+        clock.now() + pauseMs >= giveUpAt
+      ) {
+        return result;
+      }
+      await pause(clock, pauseMs * (1 - Math.random() / 5), giveUp.signal);
+      if (giveUp.signal.aborted) {
+        return result;
+      }
+    }
+  } finally {
+    cancelLimit?.();
+    interrupted.removeEventListener('abort', abort);
+  }
+}

@@ -1,0 +1,52 @@
+import type {Organisation} from '@reception/core/api/organisation';
+import {fromJson, toJson} from '../database/columns';
+import type {Db, Tx} from '../database/database';
+import {lockOrganisation} from '../database/serverState';
+import type {OrganisationRow} from '../database/tables';
+import {ApiError, found} from '../lib/apiError';
+
+declare module '../database/bus' {
+  interface Events {
+    /** Settings or branding changed: for the kiosks of one sub-company, or for all. */
+    'organisation.changed': {subCompanyId?: string};
+  }
+}
+
+export function organisationRow(organisation: Organisation): OrganisationRow {
+  return {...organisation, languages: toJson(organisation.languages)};
+}
+
+export async function findOrganisation(
+  db: Db,
+): Promise<Organisation | undefined> {
+  const row = await db
+    .selectFrom('organisation')
+    .selectAll()
+    .executeTakeFirst();
+  return row && {...row, languages: fromJson(row.languages)};
+}
+
+export async function readOrganisation(db: Db): Promise<Organisation> {
+  return found(await findOrganisation(db));
+}
+
+export async function updateOrganisation(
+  tx: Tx,
+  change: Partial<Organisation>,
+): Promise<Organisation> {
+  await lockOrganisation(tx);
+  const organisation = {...(await readOrganisation(tx.db)), ...change};
+  if (!organisation.languages.includes(organisation.defaultLanguage)) {
+    const field = change.defaultLanguage ? 'defaultLanguage' : 'languages';
+    throw new ApiError('invalid', {
+      field,
+      message: `${field}: The default language must be one of the languages`,
+    });
+  }
+  await tx.db
+    .updateTable('organisation')
+    .set(organisationRow(organisation))
+    .execute();
+  tx.publish('organisation.changed', {});
+  return organisation;
+}

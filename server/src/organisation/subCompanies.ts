@@ -1,0 +1,111 @@
+import {randomUUID} from 'node:crypto';
+import type {SubCompany} from '@reception/core/api/subCompanies';
+import {fold} from '@reception/core/directory/fold';
+import {fromJson, listHas, toJson} from '../database/columns';
+import type {Db, Tx} from '../database/database';
+import {lockOrganisation} from '../database/serverState';
+import type {SubCompanyRow} from '../database/tables';
+import {ApiError, found} from '../lib/apiError';
+import {readOrganisation} from './organisation';
+import {requireImage} from './references';
+
+export function toSubCompany({sortName, ...row}: SubCompanyRow): SubCompany {
+  return {...row, welcomeText: fromJson(row.welcomeText)};
+}
+
+async function checkedRow(
+  db: Db,
+  subCompany: SubCompany,
+): Promise<SubCompanyRow> {
+  await requireImage(db, 'logoUrl', subCompany.logoUrl);
+  await requireImage(db, 'backgroundUrl', subCompany.backgroundUrl);
+  return {
+    ...subCompany,
+    sortName: fold(subCompany.name),
+    welcomeText: toJson(subCompany.welcomeText),
+  };
+}
+
+export async function readSubCompany(db: Db, id: string): Promise<SubCompany> {
+  const row = await db
+    .selectFrom('subCompany')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return toSubCompany(found(row));
+}
+
+export async function createSubCompany(
+  {db}: Tx,
+  fields: Partial<SubCompany> & {name: string},
+): Promise<SubCompany> {
+  const subCompany = {
+    id: randomUUID(),
+    orgId: (await readOrganisation(db)).id,
+    logoUrl: null,
+    backgroundUrl: null,
+    welcomeText: {},
+    wifiSsid: null,
+    wifiPassword: null,
+    parkingHours: null,
+    ...fields,
+  };
+  await db
+    .insertInto('subCompany')
+    .values(await checkedRow(db, subCompany))
+    .execute();
+  return subCompany;
+}
+
+export async function updateSubCompany(
+  tx: Tx,
+  id: string,
+  change: Partial<SubCompany>,
+): Promise<SubCompany> {
+  await lockOrganisation(tx);
+  const subCompany = {...(await readSubCompany(tx.db, id)), ...change};
+  await tx.db
+    .updateTable('subCompany')
+    .set(await checkedRow(tx.db, subCompany))
+    .where('id', '=', id)
+    .execute();
+  tx.publish('organisation.changed', {subCompanyId: id});
+  return subCompany;
+}
+
+export async function deleteSubCompany(tx: Tx, id: string): Promise<void> {
+  const {db} = tx;
+  await lockOrganisation(tx);
+  await readSubCompany(db, id);
+  const anyStaff = db
+    .selectFrom('staff')
+    .select('id')
+    .where('subCompanyId', '=', id);
+  if (await anyStaff.limit(1).executeTakeFirst()) {
+    throw new ApiError('has_staff');
+  }
+  const anyKiosk = db
+    .selectFrom('kiosk')
+    .select('id')
+    .where(listHas('subCompanyIds', id));
+  if (await anyKiosk.limit(1).executeTakeFirst()) {
+    throw new ApiError('has_kiosks');
+  }
+
+  const covering = await db
+    .selectFrom('staff')
+    .select(['id', 'receptionFor'])
+    .where(listHas('receptionFor', id))
+    .execute();
+  for (const person of covering) {
+    const others = fromJson(person.receptionFor).filter(
+      (other) => other !== id,
+    );
+    await db
+      .updateTable('staff')
+      .set({receptionFor: toJson(others)})
+      .where('id', '=', person.id)
+      .execute();
+  }
+  await db.deleteFrom('subCompany').where('id', '=', id).execute();
+}

@@ -1,0 +1,149 @@
+import {
+  CLOSE_UNAUTHENTICATED,
+  type ConnectionEvent,
+  type KioskEvent,
+  type StaffEvent,
+} from '@reception/core/api/events';
+import type {WebSocket} from 'ws';
+import type {Caller, KioskCaller, StaffCaller} from '../access/caller';
+import type {Bus} from '../database/bus';
+
+/** A client with more than this waiting to be read is dropped; it catches up when it returns. */
+export const MAX_UNREAD_BYTES = 1024 * 1024;
+export const CLOSE_RECONNECT = 1012;
+
+export interface Client<Who extends Caller = Caller> {
+  socket: WebSocket;
+  caller: Who;
+}
+
+export interface Watcher<Who extends Caller> {
+  /** The client is told that it is ready only after this. */
+  joined?(client: Client<Who>): void | Promise<void>;
+  left?(client: Client<Who>): void;
+}
+
+/** The connected clients of one kind, and the events that they can be sent. */
+export class Audience<Who extends Caller, Event> {
+  private readonly byId = new Map<string, Set<Client<Who>>>();
+  private readonly watchers: Watcher<Who>[] = [];
+
+  get isEmpty(): boolean {
+    return this.byId.size === 0;
+  }
+
+  has(id: string): boolean {
+    return this.byId.has(id);
+  }
+
+  ids(): string[] {
+    return [...this.byId.keys()];
+  }
+
+  withId(id: string): Client<Who>[] {
+    return [...(this.byId.get(id) ?? [])];
+  }
+
+  where(matches: (caller: Who) => boolean): Client<Who>[] {
+    const found: Client<Who>[] = [];
+    for (const clients of this.byId.values()) {
+      for (const client of clients) {
+        if (matches(client.caller)) {
+          found.push(client);
+        }
+      }
+    }
+    return found;
+  }
+
+  send(clients: Iterable<Client<Who>>, event: Event | ConnectionEvent): void {
+    const message = Buffer.from(JSON.stringify(event));
+    for (const {socket} of clients) {
+      if (socket.bufferedAmount > MAX_UNREAD_BYTES) {
+        socket.terminate();
+      } else {
+        socket.send(message, {binary: false});
+      }
+    }
+  }
+
+  watch(watcher: Watcher<Who>): void {
+    this.watchers.push(watcher);
+  }
+
+  async join(client: Client<Who>): Promise<void> {
+    client.socket.once('close', () => this.leave(client));
+    await this.add(client);
+    this.send([client], {type: 'ready'});
+  }
+
+  /** For a client whose record changed while it was connected. */
+  async recast(client: Client<Who>, caller: Who): Promise<void> {
+    if (this.leave(client)) {
+      client.caller = caller;
+      await this.add(client);
+    }
+  }
+
+  close(clients: Client<Who>[], code: number): void {
+    for (const client of clients) {
+      this.leave(client);
+      client.socket.close(code);
+    }
+  }
+
+  private async add(client: Client<Who>): Promise<void> {
+    const {id} = client.caller;
+    this.byId.set(id, (this.byId.get(id) ?? new Set()).add(client));
+    await Promise.all(this.watchers.map((watcher) => watcher.joined?.(client)));
+  }
+
+  private leave(client: Client<Who>): boolean {
+    const clients = this.byId.get(client.caller.id);
+    if (!clients?.delete(client)) {
+      return false;
+    }
+    if (clients.size === 0) {
+      this.byId.delete(client.caller.id);
+    }
+    this.watchers.forEach((watcher) => watcher.left?.(client));
+    return true;
+  }
+}
+
+/** This process's sockets. */
+export class Hub {
+  readonly kiosks = new Audience<KioskCaller, KioskEvent>();
+  readonly staff = new Audience<StaffCaller, StaffEvent>();
+  /** Lets a socket see that rights changed while its token was being looked up. */
+  accessChanges = 0;
+
+  constructor(bus: Bus) {
+    const {kiosks, staff} = this;
+    bus.on('access.revoked', ({id, sessionId}) => {
+      this.accessChanges += 1;
+      kiosks.close(kiosks.withId(id), CLOSE_UNAUTHENTICATED);
+      staff.close(
+        staff
+          .withId(id)
+          .filter(({caller}) => !sessionId || caller.sessionId === sessionId),
+        CLOSE_UNAUTHENTICATED,
+      );
+    });
+    bus.on('access.changed', ({id}) => {
+      this.accessChanges += 1;
+      staff.close(staff.withId(id), CLOSE_RECONNECT);
+    });
+    // A client that reconnects fetches what it missed.
+    bus.on('missed', () => {
+      kiosks.close(
+        kiosks.where(() => true),
+        CLOSE_RECONNECT,
+      );
+      staff.close(
+        staff.where(() => true),
+        CLOSE_RECONNECT,
+      );
+    });
+  }
+}

@@ -1,0 +1,21 @@
+import type {FastifyInstance} from 'fastify';
+import {accountRoutes} from './accounts/routes';
+import {kioskRoutes} from './kiosks/routes';
+import {failedUrlRoute} from './notices/failedUrl';
+import {organisationRoutes} from './organisation/routes';
+import type {Services} from './services';
+import {departmentRoutes} from './staff/departments';
+import {quickReplyRoutes} from './staff/quickReplies';
+import {staffRoutes} from './staff/routes';
+import {visitRoutes} from './visits/routes';
+
+export const ROUTES: ((app: FastifyInstance, services: Services) => void)[] = [
+  organisationRoutes,
+  departmentRoutes,
+  staffRoutes,
+  quickReplyRoutes,
+  accountRoutes,
+  kioskRoutes,
+  visitRoutes,
+  failedUrlRoute,
+];

@@ -1,0 +1,20 @@
+import type {Channel} from '@reception/core/api/staff';
+import type {Logger} from 'pino';
+import type {Database} from './database/database';
+import type {Clock} from './lib/clock';
+import type {Settings} from './lib/settings';
+import type {Mailer} from './mail/mailer';
+import type {Hub} from './realtime/hub';
+
+/** The parts that every subject works with. */
+export interface Services {
+  settings: Settings;
+  secret: string;
+  clock: Clock;
+  log: Logger;
+  database: Database;
+  hub: Hub;
+  mailer: Mailer | null;
+  /** Which channels have a server to send through. */
+  configured: Record<Channel, boolean>;
+}

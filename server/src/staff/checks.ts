@@ -1,0 +1,126 @@
+import type {StaffChange} from '@reception/core/api/staff';
+import type {Db} from '../database/database';
+import {ApiError} from '../lib/apiError';
+import {readOrganisation} from '../organisation/organisation';
+import {
+  requireImage,
+  requireSubCompanies,
+  unknownReference,
+} from '../organisation/references';
+import type {Person} from './person';
+import {readPhone} from './phoneNumber';
+
+function required(field: string, why: string): ApiError {
+  return new ApiError('invalid', {field, message: `${field}: Required ${why}`});
+}
+
+async function checkedPhone(db: Db, typed: string): Promise<string> {
+  const {country} = await readOrganisation(db);
+  const phone = readPhone(typed, country);
+  if (!phone) {
+    const code =
+      country || typed.startsWith('+') ? 'invalid_phone' : 'country_needed';
+    throw new ApiError(code, {field: 'phone'});
+  }
+  return phone;
+}
+
+async function checkEmail(
+  db: Db,
+  {id, email, authUserId}: Person,
+): Promise<void> {
+  if (!email) {
+    if (authUserId) {
+      throw new ApiError('email_needed', {field: 'email'});
+    }
+    return;
+  }
+  const owner = await db
+    .selectFrom('staff')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  if (owner && owner.id !== id) {
+    throw new ApiError('email_taken', {field: 'email'});
+  }
+}
+
+async function checkDepartment(
+  db: Db,
+  {departmentId, subCompanyId}: Person,
+): Promise<void> {
+  const department = await db
+    .selectFrom('department')
+    .select('subCompanyId')
+    .where('id', '=', departmentId)
+    .executeTakeFirst();
+  if (!department || department.subCompanyId !== subCompanyId) {
+    throw unknownReference(
+      'departmentId',
+      "department in the person's sub-company",
+    );
+  }
+}
+
+/** Throws if this person is the only admin who can sign in. */
+export async function keepAnAdmin(db: Db, person: Person): Promise<void> {
+  if (person.role !== 'admin' || !person.authUserId) {
+    return;
+  }
+  const another = await db
+    .selectFrom('staff')
+    .select('id')
+    .where('role', '=', 'admin')
+    .where('authUserId', 'is not', null)
+    .where('id', '!=', person.id)
+    .executeTakeFirst();
+  if (!another) {
+    throw new ApiError('last_admin');
+  }
+}
+
+/** The person after a change, with what follows from it. Throws if it cannot be made. */
+export async function applyChange(
+  db: Db,
+  before: Person,
+  change: StaffChange,
+): Promise<Person> {
+  const moved =
+    change.subCompanyId !== undefined &&
+    change.subCompanyId !== before.subCompanyId;
+  const newStatus =
+    change.status !== undefined && change.status !== before.status;
+  const person: Person = {
+    ...before,
+    ...(moved && {departmentId: null}),
+    ...(newStatus && {statusText: null, statusUntil: null}),
+    ...change,
+  };
+  if (person.status === 'available') {
+    person.statusText = null;
+    person.statusUntil = null;
+  }
+
+  if (person.status === 'custom' && !person.statusText) {
+    throw required('statusText', 'for a custom status');
+  }
+  if (person.role !== 'admin' && !person.subCompanyId) {
+    throw required('subCompanyId', 'for all but admins');
+  }
+  if (person.role !== before.role) {
+    await keepAnAdmin(db, before);
+  }
+  if (change.phone) {
+    person.phone = await checkedPhone(db, change.phone);
+  }
+  if (change.email !== undefined) {
+    await checkEmail(db, person);
+  }
+  await requireSubCompanies(db, 'subCompanyId', [change.subCompanyId ?? null]);
+  await requireSubCompanies(db, 'receptionFor', change.receptionFor ?? []);
+  if (change.departmentId) {
+    await checkDepartment(db, person);
+  }
+  await requireImage(db, 'photoUrl', change.photoUrl);
+  return person;
+}

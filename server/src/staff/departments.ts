@@ -1,0 +1,84 @@
+import {randomUUID} from 'node:crypto';
+import {departmentApi, type Department} from '@reception/core/api/departments';
+import {fold} from '@reception/core/directory/fold';
+import type {FastifyInstance} from 'fastify';
+import type {Db, Tx} from '../database/database';
+import {mapPage, pageByName} from '../database/paging';
+import {lockOrganisation} from '../database/serverState';
+import type {DepartmentRow} from '../database/tables';
+import {route} from '../http/route';
+import {found} from '../lib/apiError';
+import {requireSubCompanies} from '../organisation/references';
+import type {Services} from '../services';
+import {logStaffChanges} from './changeLog';
+
+function toDepartment({id, subCompanyId, name}: DepartmentRow): Department {
+  return {id, subCompanyId, name};
+}
+
+async function readDepartment(db: Db, id: string): Promise<Department> {
+  const row = await db
+    .selectFrom('department')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return toDepartment(found(row));
+}
+
+export async function createDepartment(
+  tx: Tx,
+  fields: Omit<Department, 'id'>,
+): Promise<Department> {
+  await lockOrganisation(tx);
+  await requireSubCompanies(tx.db, 'subCompanyId', [fields.subCompanyId]);
+  const row = {id: randomUUID(), sortName: fold(fields.name), ...fields};
+  await tx.db.insertInto('department').values(row).execute();
+  return toDepartment(row);
+}
+
+/** Kiosks hold the department's name in each member's row. */
+async function beginChange(tx: Tx, id: string): Promise<Department> {
+  await lockOrganisation(tx);
+  const department = await readDepartment(tx.db, id);
+  const members = tx.db
+    .selectFrom('staff')
+    .select(['id', 'subCompanyId'])
+    .where('departmentId', '=', id);
+  await logStaffChanges(tx, await members.execute());
+  return department;
+}
+
+export function departmentRoutes(
+  app: FastifyInstance,
+  {database: {db, write}}: Services,
+): void {
+  route(app, departmentApi.list, async ({query}) => {
+    const all = db.selectFrom('department').selectAll();
+    const rows = query.subCompanyId
+      ? all.where('subCompanyId', '=', query.subCompanyId)
+      : all;
+    return mapPage(await pageByName(rows, 'department', query), toDepartment);
+  });
+  route(app, departmentApi.get, ({params}) => readDepartment(db, params.id));
+  route(app, departmentApi.create, ({body}) =>
+    write((tx) => createDepartment(tx, body)),
+  );
+  route(app, departmentApi.update, ({params: {id}, body}) =>
+    write(async (tx) => {
+      const department = {...(await beginChange(tx, id)), ...body};
+      const {name} = department;
+      await tx.db
+        .updateTable('department')
+        .set({name, sortName: fold(name)})
+        .where('id', '=', id)
+        .execute();
+      return department;
+    }),
+  );
+  route(app, departmentApi.remove, ({params: {id}}) =>
+    write(async (tx) => {
+      await beginChange(tx, id);
+      await tx.db.deleteFrom('department').where('id', '=', id).execute();
+    }),
+  );
+}

@@ -1,0 +1,82 @@
+import {randomUUID} from 'node:crypto';
+import type {StaffChange} from '@reception/core/api/staff';
+import {coverageOf} from '@reception/core/visits/routing';
+import isEqual from 'lodash/isEqual';
+import type {Tx} from '../database/database';
+import {lockOrganisation} from '../database/serverState';
+import {found} from '../lib/apiError';
+import {readOrganisation} from '../organisation/organisation';
+import type {Services} from '../services';
+import {logMove, logStaffChanges} from './changeLog';
+import {applyChange, keepAnAdmin} from './checks';
+import {blankPerson, findPerson, staffRow, type Person} from './person';
+
+export async function createPerson(
+  tx: Tx,
+  fields: StaffChange,
+): Promise<Person> {
+  await lockOrganisation(tx);
+  const {defaultLanguage} = await readOrganisation(tx.db);
+  const person = await applyChange(
+    tx.db,
+    blankPerson(randomUUID(), defaultLanguage),
+    fields,
+  );
+  await tx.db.insertInto('staff').values(staffRow(person)).execute();
+  await logStaffChanges(tx, [person]);
+  return person;
+}
+
+export async function updatePerson(
+  tx: Tx,
+  id: string,
+  change: StaffChange,
+): Promise<void> {
+  await lockOrganisation(tx);
+  const before = found(await findPerson(tx.db, id));
+  const person = await applyChange(tx.db, before, change);
+  const {id: _id, ...columns} = staffRow(person);
+  await tx.db.updateTable('staff').set(columns).where('id', '=', id).execute();
+  if (person.email !== before.email) {
+    // A link that went to the old address must not open the account.
+    await tx.db.deleteFrom('invitation').where('staffId', '=', id).execute();
+  }
+  if (!isEqual(coverageOf(before), coverageOf(person))) {
+    tx.publish('access.changed', {id});
+  }
+  await logMove(tx, before, person);
+}
+
+/** Their account, sign-ins and quick replies go with the row. */
+export async function deletePerson(tx: Tx, id: string): Promise<void> {
+  await lockOrganisation(tx);
+  const person = found(await findPerson(tx.db, id));
+  await keepAnAdmin(tx.db, person);
+  await tx.db.deleteFrom('staff').where('id', '=', id).execute();
+  tx.publish('access.revoked', {id});
+  await logStaffChanges(tx, [person]);
+}
+
+export async function lapseStatuses({
+  database,
+  clock,
+}: Services): Promise<void> {
+  const now = clock.now();
+  const due = database.db
+    .selectFrom('staff')
+    .select('id')
+    .where('statusUntil', '<=', now);
+  if (!(await due.limit(1).executeTakeFirst())) {
+    return;
+  }
+  await database.write(async (tx) => {
+    await lockOrganisation(tx);
+    const lapsed = await tx.db
+      .updateTable('staff')
+      .set({status: 'available', statusText: null, statusUntil: null})
+      .where('statusUntil', '<=', now)
+      .returning(['id', 'subCompanyId'])
+      .execute();
+    await logStaffChanges(tx, lapsed);
+  });
+}

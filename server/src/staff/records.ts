@@ -1,0 +1,96 @@
+import type {Page} from '@reception/core/api/fields';
+import type {Staff} from '@reception/core/api/staff';
+import {hasAddress, pushFallback} from '@reception/core/visits/routing';
+import type {SelectQueryBuilder} from 'kysely';
+import type {Db} from '../database/database';
+import {mapPage, pageByName} from '../database/paging';
+import type {StaffRow, Tables} from '../database/tables';
+import {found} from '../lib/apiError';
+import type {Services} from '../services';
+import {toPerson, type Person} from './person';
+
+type RecordRow = StaffRow & Pick<Staff, 'departmentName' | 'subCompanyName'>;
+
+function recordRows(db: Db): SelectQueryBuilder<Tables, 'staff', RecordRow> {
+  return db
+    .selectFrom('staff')
+    .selectAll()
+    .select((eb) => [
+      eb
+        .selectFrom('department')
+        .select('name')
+        .whereRef('department.id', '=', 'staff.departmentId')
+        .as('departmentName'),
+      eb
+        .selectFrom('subCompany')
+        .select('name')
+        .whereRef('subCompany.id', '=', 'staff.subCompanyId')
+        .as('subCompanyName'),
+    ]);
+}
+
+function isReachable(
+  person: Person,
+  configured: Services['configured'],
+): boolean {
+  const works = (channel: Staff['channels'][number]): boolean =>
+    configured[channel] && hasAddress(person, channel);
+  return person.channels.some((channel) =>
+    // Without an account nobody can sign in to see a push.
+    channel === 'push' && !person.authUserId
+      ? pushFallback(person).some(works)
+      : works(channel),
+  );
+}
+
+function toRecord({configured}: Services, row: RecordRow): Staff {
+  const {departmentName, subCompanyName} = row;
+  const person = toPerson(row);
+  return {
+    ...person,
+    departmentName,
+    subCompanyName,
+    reachable: isReachable(person, configured),
+  };
+}
+
+/** In the order of the ids; those that no longer exist are left out. */
+export async function readRecords(
+  services: Services,
+  ids: string[],
+): Promise<Staff[]> {
+  if (ids.length === 0) {
+    return [];
+  }
+  const rows = await recordRows(services.database.db)
+    .where('id', 'in', ids)
+    .execute();
+  const byId = new Map(rows.map((row) => [row.id, toRecord(services, row)]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
+}
+
+export async function readRecord(
+  services: Services,
+  id: string,
+): Promise<Staff> {
+  const [record] = await readRecords(services, [id]);
+  return found(record);
+}
+
+export async function listRecords(
+  services: Services,
+  coverage: 'all' | string[],
+  query: {q?: string; after?: string},
+): Promise<Page<Staff>> {
+  if (coverage.length === 0) {
+    return {items: [], next: null};
+  }
+  const everyone = recordRows(services.database.db);
+  const rows =
+    coverage === 'all'
+      ? everyone
+      : everyone.where('subCompanyId', 'in', coverage);
+  return mapPage(await pageByName(rows, 'staff', query), (row) =>
+    toRecord(services, row),
+  );
+}

@@ -1,0 +1,57 @@
+import {directoryApi} from '@reception/core/api/directory';
+import {
+  staffApi,
+  type Staff,
+  type StaffChange,
+} from '@reception/core/api/staff';
+import {coverageOf} from '@reception/core/visits/routing';
+import type {FastifyInstance} from 'fastify';
+import type {StaffCaller} from '../access/caller';
+import {mayHandlePerson} from '../access/policy';
+import {route} from '../http/route';
+import {ApiError} from '../lib/apiError';
+import type {Services} from '../services';
+import {changesSince} from './directory';
+import {createPerson, deletePerson, updatePerson} from './editing';
+import {listRecords, readRecord} from './records';
+import {createRecordSearch} from './recordSearch';
+
+export function staffRoutes(app: FastifyInstance, services: Services): void {
+  const {db, write} = services.database;
+  const search = createRecordSearch(services);
+
+  async function readAs(caller: StaffCaller, id: string): Promise<Staff> {
+    const record = await readRecord(services, id);
+    if (!mayHandlePerson(caller, record)) {
+      throw new ApiError('forbidden');
+    }
+    return record;
+  }
+
+  async function update(id: string, change: StaffChange): Promise<Staff> {
+    await write((tx) => updatePerson(tx, id, change));
+    return readRecord(services, id);
+  }
+
+  route(app, directoryApi.changes, ({caller, query}) =>
+    changesSince(db, caller, query.since),
+  );
+  route(app, staffApi.list, ({caller, query: {q, after}}) =>
+    q
+      ? search(coverageOf(caller), q, after)
+      : listRecords(services, coverageOf(caller), {after}),
+  );
+  route(app, staffApi.get, ({caller, params}) => readAs(caller, params.id));
+  route(app, staffApi.create, async ({body}) => {
+    const {id} = await write((tx) => createPerson(tx, body));
+    return readRecord(services, id);
+  });
+  route(app, staffApi.update, ({params, body}) => update(params.id, body));
+  route(app, staffApi.remove, ({params}) =>
+    write((tx) => deletePerson(tx, params.id)),
+  );
+  route(app, staffApi.setStatus, async ({caller, params, body}) => {
+    await readAs(caller, params.id);
+    return update(params.id, body);
+  });
+}

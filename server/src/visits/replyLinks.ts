@@ -1,0 +1,42 @@
+import {REPLY_LINK_LIFE_MS} from '@reception/core/visits/states';
+import type {Tx} from '../database/database';
+import type {DeliveryRow, ReplyTokenRow} from '../database/tables';
+import {randomToken, signToken} from '../lib/tokens';
+import type {Services} from '../services';
+
+export interface Linked {
+  delivery: DeliveryRow;
+  token: string;
+}
+
+/** Gives each Delivery a link of its own. Only the token's HMAC is stored. */
+export async function createReplyLinks(
+  {secret, clock}: Services,
+  {db}: Tx,
+  deliveries: DeliveryRow[],
+): Promise<Linked[]> {
+  const linked = deliveries.map((delivery) => ({
+    delivery,
+    token: randomToken(),
+  }));
+  const rows = linked.map(({delivery, token}) => ({
+    hash: signToken(secret, token),
+    visitId: delivery.visitId,
+    deliveryId: delivery.id,
+    staffId: delivery.staffId,
+    expiresAt: clock.now() + REPLY_LINK_LIFE_MS,
+  }));
+  await db.insertInto('replyToken').values(rows).execute();
+  return linked;
+}
+
+export function findReplyLink(
+  {database, secret}: Services,
+  token: string,
+): Promise<ReplyTokenRow | undefined> {
+  return database.db
+    .selectFrom('replyToken')
+    .selectAll()
+    .where('hash', '=', signToken(secret, token))
+    .executeTakeFirst();
+}

@@ -1,0 +1,69 @@
+import {visitApi} from '@reception/core/api/visits';
+import type {FastifyInstance} from 'fastify';
+import type {Caller} from '../access/caller';
+import {mayHandleVisit} from '../access/policy';
+import type {VisitRow} from '../database/tables';
+import {route} from '../http/route';
+import {ApiError, found} from '../lib/apiError';
+import type {Services} from '../services';
+import {createVisit} from './createVisit';
+import {listVisits} from './lists';
+import {answerVisit} from './reply';
+import {toKioskVisit, toStaffVisit} from './shapes';
+import {cancelVisit, escalateVisit} from './transitions';
+import {findVisit} from './visitRows';
+
+export function visitRoutes(app: FastifyInstance, services: Services): void {
+  const {database, clock} = services;
+  const {db, write} = database;
+
+  async function readAs(caller: Caller, id: string): Promise<VisitRow> {
+    const visit = found(await findVisit(db, id));
+    const deliveries = db
+      .selectFrom('delivery')
+      .select('staffId')
+      .where('visitId', '=', id);
+    const allowed =
+      caller.kind === 'kiosk'
+        ? caller.id === visit.kioskId
+        : mayHandleVisit(caller, visit, []) ||
+          mayHandleVisit(caller, visit, await deliveries.execute());
+    if (!allowed) {
+      throw new ApiError('forbidden');
+    }
+    return visit;
+  }
+
+  route(app, visitApi.create, async ({caller, body}) =>
+    toKioskVisit(await write((tx) => createVisit(services, tx, caller, body))),
+  );
+  route(app, visitApi.get, async ({caller, params}) => {
+    const visit = await readAs(caller, params.id);
+    return caller.kind === 'kiosk'
+      ? toKioskVisit(visit)
+      : toStaffVisit(db, visit);
+  });
+  route(app, visitApi.cancel, async ({caller, params}) => {
+    const {id} = await readAs(caller, params.id);
+    return toKioskVisit(await write((tx) => cancelVisit(tx, id)));
+  });
+  route(app, visitApi.escalate, async ({caller, params}) => {
+    const {id} = await readAs(caller, params.id);
+    return toKioskVisit(await write((tx) => escalateVisit(services, tx, id)));
+  });
+  route(app, visitApi.reply, async ({caller, params, body}) => {
+    const visit = await readAs(caller, params.id);
+    return toStaffVisit(
+      db,
+      await write((tx) =>
+        answerVisit(tx, visit, {staffId: caller.id}, body, clock.now()),
+      ),
+    );
+  });
+  route(app, visitApi.inbox, ({caller, query}) =>
+    listVisits(db, caller, query.after, clock.now()),
+  );
+  route(app, visitApi.history, ({caller, query}) =>
+    listVisits(db, caller, query.after),
+  );
+}

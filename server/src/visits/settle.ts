@@ -1,0 +1,107 @@
+import type {FailureReason} from '@reception/core/api/deliveries';
+import {pushFallback} from '@reception/core/visits/routing';
+import {canBeAnswered, REACHED_FROM} from '@reception/core/visits/states';
+import type {Db, Tx} from '../database/database';
+import type {DeliveryRow, VisitRow} from '../database/tables';
+import {found} from '../lib/apiError';
+import type {Services} from '../services';
+import {findPerson} from '../staff/person';
+import {queueDeliveries} from './deliveries';
+import {announce, changeVisit, lockVisit} from './visitRows';
+
+export type Outcome =
+  | {state: 'sent'; providerId?: string}
+  | {
+      state: 'failed';
+      reason: FailureReason;
+      error: string;
+      /** The outside server gave up on a message that it had accepted. */
+      late?: boolean;
+    };
+
+const MAX_ERROR_LENGTH = 300;
+
+export function recordOutcome(
+  {db}: Tx,
+  id: string,
+  outcome: Outcome,
+): Promise<DeliveryRow | undefined> {
+  const failure = outcome.state === 'failed' ? outcome : undefined;
+  return db
+    .updateTable('delivery')
+    .set({
+      state: outcome.state,
+      leasedUntil: null,
+      providerId: outcome.state === 'sent' ? outcome.providerId : undefined,
+      reason: failure?.reason,
+      error: failure?.error.replaceAll('\0', '').slice(0, MAX_ERROR_LENGTH),
+    })
+    .where('id', '=', id)
+    .where('state', 'in', failure?.late ? ['queued', 'sent'] : ['queued'])
+    .returningAll()
+    .executeTakeFirst();
+}
+
+async function reachOf(
+  db: Db,
+  {id, round}: VisitRow,
+): Promise<VisitRow['reach']> {
+  const rows = await db
+    .selectFrom('delivery')
+    .select('state')
+    .where('visitId', '=', id)
+    .where('round', '=', round)
+    .execute();
+  if (rows.some(({state}) => state === 'sent')) {
+    return 'delivered';
+  }
+  return rows.some(({state}) => state === 'queued') ? 'pending' : 'unreachable';
+}
+
+async function fallBackFromPush(
+  services: Services,
+  tx: Tx,
+  visit: VisitRow,
+  push: DeliveryRow,
+): Promise<void> {
+  const recipient = await findPerson(tx.db, push.staffId);
+  if (recipient && push.round === visit.round) {
+    const targets = pushFallback(recipient).map((channel) => ({
+      recipient,
+      channel,
+    }));
+    await queueDeliveries(services, tx, visit, targets);
+  }
+}
+
+/** A Delivery's outcome, any fallback and the visit's new state, under the visit's lock. */
+export async function settleDelivery(
+  services: Services,
+  tx: Tx,
+  {id, visitId}: Pick<DeliveryRow, 'id' | 'visitId'>,
+  outcome: Outcome,
+): Promise<void> {
+  let visit = found(await lockVisit(tx, visitId));
+  const delivery = await recordOutcome(tx, id, outcome);
+  if (!delivery) {
+    return;
+  }
+  if (canBeAnswered(visit.state)) {
+    if (delivery.channel === 'push' && delivery.state === 'failed') {
+      await fallBackFromPush(services, tx, visit, delivery);
+    }
+    const reach = await reachOf(tx.db, visit);
+    if (reach !== visit.reach) {
+      const arrives =
+        reach === 'delivered' &&
+        REACHED_FROM.delivered.some((state) => state === visit.state);
+      visit = found(
+        await changeVisit(tx, visitId, {
+          reach,
+          state: arrives ? 'delivered' : visit.state,
+        }),
+      );
+    }
+  }
+  announce(tx, visit);
+}
