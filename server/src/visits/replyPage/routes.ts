@@ -161,8 +161,8 @@ export function replyPageRoutes(
         method === 'POST' ? {body} : undefined,
       );
       return sendPage(reply, {
-        ...page,
         header: translator(page.language)('replyPage.header'),
+        ...page,
         style: REPLY_PAGE_STYLE,
       });
     },

@@ -1,6 +1,7 @@
 export const REPLY_PAGE_STYLE = `
 .visitor{display:flex;gap:16px;align-items:center}
 .visitor p{margin:2px 0 0}
+.visitor h1{font-size:24px}
 .visitor h2{margin:0;font-size:20px;line-height:1.2}
 .disc{flex:none;display:grid;place-items:center;width:56px;height:56px;border-radius:50%;background:var(--brandTint);color:var(--brandDeep)}
 svg{flex:none;width:24px;height:24px;fill:currentColor}
@@ -14,12 +15,12 @@ svg{flex:none;width:24px;height:24px;fill:currentColor}
 .danger{background:var(--dangerTint);color:var(--danger)}
 fieldset{min-width:0;margin:0 0 24px;padding:0;border:0;display:grid;gap:12px}
 legend{padding:0;margin-bottom:8px;font-weight:700}
-fieldset button{min-height:60px;font-size:20px;line-height:1.25}
+fieldset button{min-height:60px;font-size:20px;line-height:1.25;text-wrap:balance}
 button{touch-action:manipulation}
 .own{display:flex;gap:8px;margin-bottom:16px}
 .own input{min-width:0}
 .own button{flex:none;width:auto;padding-inline:20px}
-.outcome{padding:32px 20px;text-align:center}
+.outcome{padding:32px 20px;text-align:center;text-wrap:balance}
 .outcome .disc{width:88px;height:88px;margin:0 auto 16px}
 blockquote{margin:20px 0 0;padding:16px;border-radius:8px;background:var(--ground);font-size:22px;font-weight:700;line-height:1.25}
 .outcome p{margin-top:16px}

@@ -10,6 +10,7 @@ import {icon, type IconName} from './icons';
 export interface View {
   /** Never a visitor's name: message previews show it. */
   title: string;
+  header?: string;
   body: Html;
 }
 
@@ -55,14 +56,14 @@ ${fact('place', arrived)}
 
 export function askingView(reading: Reading, problem?: Problem): View {
   const {t, quickReplies, isLate} = reading;
-  const isAboutText =
-    problem?.kind === 'badText' || problem?.kind === 'noChoice';
+  const isAboutText = problem?.kind === 'badText';
   const complaint =
     problem &&
     html`<p class="note danger" id="problem" role="alert">${icon('alert')}<span>${t(`replyPage.problem.${problem.kind}`, {max: MAX_REPLY_LENGTH})}</span></p>`;
   // Two forms, so that Enter in the field sends the text and not the first quick reply.
   return {
     title: t('replyPage.title'),
+    header: t('replyPage.title'),
     body: html`${visitorCard(reading, 'h1')}
 ${isLate && html`<p class="note warning">${icon('clock')}<span>${t('replyPage.late')}</span></p>`}
 ${!isAboutText && complaint}
