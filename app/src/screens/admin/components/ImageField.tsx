@@ -41,7 +41,7 @@ export function ImageField({
       onChange(outcome.value);
     } else {
       const {maxFileBytes} = imageApi.upload;
-      setProblem(fileProblem(file.name, outcome.error.code, maxFileBytes, t));
+      setProblem(fileProblem(file.name, outcome.error, maxFileBytes, t));
     }
   }
 

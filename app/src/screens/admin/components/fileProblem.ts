@@ -1,16 +1,23 @@
 import type {TFunction} from 'i18next';
-import type {ApiErrorCode} from 'services/apiError';
+import type {ApiError, ApiErrorCode} from 'services/apiError';
 
 const MEGABYTE = 1024 * 1024;
+
+/** The server's own message names the row or the heading at fault. */
+const WITH_DETAIL: ApiErrorCode[] = ['broken_quotes', 'repeated_column'];
 
 /** Why a file was refused, with its name. */
 export function fileProblem(
   name: string,
-  code: ApiErrorCode,
+  {code, detail}: ApiError,
   maxBytes: number,
   t: TFunction,
 ): string {
-  return code === 'too_large'
-    ? t('admin.file.tooLarge', {name, megabytes: maxBytes / MEGABYTE})
-    : t('admin.file.refused', {name, reason: t(`errors.${code}`)});
+  if (code === 'too_large') {
+    return t('admin.file.tooLarge', {name, megabytes: maxBytes / MEGABYTE});
+  }
+  const problem = t('admin.file.refused', {name, reason: t(`errors.${code}`)});
+  return detail && WITH_DETAIL.includes(code)
+    ? `${problem}\n${detail}`
+    : problem;
 }

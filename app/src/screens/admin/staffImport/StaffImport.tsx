@@ -70,7 +70,7 @@ export function StaffImport(): ReactElement {
     } else {
       const {maxFileBytes} = staffImportApi.run;
       setProblem(
-        fileProblem(reading.file.name, outcome.error.code, maxFileBytes, t),
+        fileProblem(reading.file.name, outcome.error, maxFileBytes, t),
       );
     }
   }
