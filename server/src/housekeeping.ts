@@ -1,5 +1,6 @@
 import {DAY_MS} from '@reception/core/time/durations';
 import {findOrganisation} from './organisation/organisation';
+import {erasePlatesBefore} from './parking/erase';
 import type {Services} from './services';
 import {eraseVisitorsBefore} from './visits/erase';
 
@@ -26,5 +27,6 @@ export async function keepHouse(services: Services): Promise<void> {
   if (days) {
     const before = services.clock.now() - days * DAY_MS;
     await eraseVisitorsBefore(services, before);
+    await erasePlatesBefore(services.database, before);
   }
 }

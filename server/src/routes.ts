@@ -3,10 +3,12 @@ import {accountRoutes} from './accounts/routes';
 import {kioskRoutes} from './kiosks/routes';
 import {failedUrlRoute} from './notices/failedUrl';
 import {organisationRoutes} from './organisation/routes';
+import {parkingRoutes} from './parking/routes';
 import type {Services} from './services';
 import {departmentRoutes} from './staff/departments';
 import {quickReplyRoutes} from './staff/quickReplies';
 import {staffRoutes} from './staff/routes';
+import {replyPageRoutes} from './visits/replyPage/routes';
 import {visitRoutes} from './visits/routes';
 
 export const ROUTES: ((app: FastifyInstance, services: Services) => void)[] = [
@@ -17,5 +19,7 @@ export const ROUTES: ((app: FastifyInstance, services: Services) => void)[] = [
   accountRoutes,
   kioskRoutes,
   visitRoutes,
+  replyPageRoutes,
   failedUrlRoute,
+  parkingRoutes,
 ];
