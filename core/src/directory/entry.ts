@@ -18,9 +18,6 @@ export interface Searchable {
 export interface Field {
   /** Each spelling as words with one space between them, the plain one first. */
   phrases: string[];
-  /** The starts of the whole field, and of any word in it. */
-  openings: string[];
-  prefixes: string[];
   /** Every term after a space, so that one `includes` finds the start of a word. */
   terms: string;
 }
@@ -33,7 +30,8 @@ export interface Entry<Person> {
   first: Field;
   last: Field;
   department: Field;
-  names: Field[];
+  /** Both names as one word, in either order, for scripts that have no spaces. */
+  joinedNames: readonly Field[];
   nameTerms: string;
   /** The last result page that took this entry: cheaper than a set for each keystroke. */
   onPage: number;
@@ -44,6 +42,8 @@ export const PREFIX_LENGTH = 6;
 
 // Kana, Chinese characters and Hangul: these names are written without a space.
 const UNSPACED = /^[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]+$/;
+
+const NO_FIELDS: readonly Field[] = [];
 
 function prefixesOf(terms: string[]): string[] {
   const prefixes = new Set<string>();
@@ -57,19 +57,19 @@ function prefixesOf(terms: string[]): string[] {
 
 export function readField(text: string): Field {
   const spelled = spellings(text);
-  const phrases = spelled.map((each) => tidyGaps(withoutApostrophes(each)));
-  const terms = spelled.flatMap(termsOf);
-  const prefixes = prefixesOf(terms);
   return {
-    phrases,
-    prefixes,
-    openings:
-      terms.length === phrases.length
-        ? prefixes
-        : prefixesOf(phrases.map(withoutGaps)),
-    terms: ` ${terms.join(' ')}`,
+    phrases: spelled.map((each) => tidyGaps(withoutApostrophes(each))),
+    terms: ['', ...spelled.flatMap(termsOf)].join(' '),
   };
 }
+
+/** The starts of any word in the field. */
+export const wordPrefixes = ({terms}: Field): string[] =>
+  prefixesOf(terms.split(' '));
+
+/** The starts of the whole field. */
+export const openingPrefixes = ({phrases}: Field): string[] =>
+  prefixesOf(phrases.map(withoutGaps));
 
 export function makeEntry<Person extends Searchable>(
   person: Person,
@@ -78,23 +78,20 @@ export function makeEntry<Person extends Searchable>(
   const {id, firstName, lastName, hidden} = person;
   const first = fieldOf(firstName);
   const last = fieldOf(lastName);
-  const names = [first, last];
+  let joinedNames = NO_FIELDS;
   let nameTerms = first.terms + last.terms;
   if (UNSPACED.test(firstName) && UNSPACED.test(lastName)) {
-    for (const whole of [lastName + firstName, firstName + lastName]) {
-      const field = fieldOf(whole);
-      names.push(field);
-      nameTerms += field.terms;
-    }
+    joinedNames = [lastName + firstName, firstName + lastName].map(fieldOf);
+    nameTerms += joinedNames.map(({terms}) => terms).join('');
   }
   return {
     person,
     hidden,
-    key: `${first.phrases[0]} ${last.phrases[0]}\0${id}`,
+    key: [first.phrases[0], ' ', last.phrases[0], '\0', id].join(''),
     first,
     last,
     department: fieldOf(person.department ?? ''),
-    names,
+    joinedNames,
     nameTerms,
     onPage: 0,
   };

@@ -2,7 +2,9 @@ import {
   type Entry,
   type Field,
   makeEntry,
+  openingPrefixes,
   readField,
+  wordPrefixes,
   type Searchable,
 } from './entry';
 import {type Matches, type PageOptions, ResultPage} from './resultPage';
@@ -16,6 +18,20 @@ export interface SearchOptions<Person> extends PageOptions<Person> {
 }
 
 const EVERYONE = [''];
+
+/** Names and departments repeat, so within one batch each is worked out once. */
+function remembering<Key, Value>(
+  work: (key: Key) => Value,
+): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    let value = known.get(key);
+    if (!value) {
+      known.set(key, (value = work(key)));
+    }
+    return value;
+  };
+}
 
 const isFoundAlike = (a: Searchable, b: Searchable): boolean =>
   a.firstName === b.firstName &&
@@ -50,15 +66,7 @@ export class StaffIndex<Person extends Searchable> {
   /** Adds or replaces people. A change of presence or status touches no list. */
   put(people: Iterable<Person>): void {
     const wasEmpty = this.entries.size === 0;
-    const fields = new Map<string, Field>();
-    const fieldOf = (text: string): Field => {
-      let field = fields.get(text);
-      if (!field) {
-        fields.set(text, (field = readField(text)));
-      }
-      return field;
-    };
-
+    const fieldOf = remembering(readField);
     const unlisted = new Map<string, Entry<Person>>();
     for (const person of people) {
       const known = this.entries.get(person.id);
@@ -73,8 +81,14 @@ export class StaffIndex<Person extends Searchable> {
       this.entries.set(person.id, entry);
       unlisted.set(person.id, entry);
     }
+    const prefixes = {
+      opening: remembering(openingPrefixes),
+      word: remembering(wordPrefixes),
+    };
     for (const entry of [...unlisted.values()].sort(byKey)) {
-      this.list(entry, wasEmpty);
+      this.forEachListing(entry, prefixes, (lists, starts) =>
+        lists.add(starts, entry, wasEmpty),
+      );
     }
   }
 
@@ -108,28 +122,27 @@ export class StaffIndex<Person extends Searchable> {
     return page.matches();
   }
 
-  private list(entry: Entry<Person>, isLast: boolean): void {
-    this.forEachListing(entry, (lists, prefixes) =>
-      lists.add(prefixes, entry, isLast),
-    );
-  }
-
   private unlist(entry: Entry<Person>): void {
-    this.forEachListing(entry, (lists, prefixes) =>
-      lists.remove(prefixes, entry),
+    this.forEachListing(
+      entry,
+      {opening: openingPrefixes, word: wordPrefixes},
+      (lists, starts) => lists.remove(starts, entry),
     );
   }
 
   private forEachListing(
-    entry: Entry<Person>,
+    {first, last, joinedNames, department, hidden}: Entry<Person>,
+    {opening, word}: Record<'opening' | 'word', (field: Field) => string[]>,
     visit: (lists: PrefixLists<Entry<Person>>, prefixes: string[]) => void,
   ): void {
     const {openings, names, departments} = this.lists;
-    visit(openings, entry.first.openings);
-    if (!entry.hidden) {
+    visit(openings, opening(first));
+    if (!hidden) {
       visit(names, EVERYONE);
-      entry.names.forEach((name) => visit(names, name.prefixes));
-      visit(departments, entry.department.prefixes);
+      visit(names, word(first));
+      visit(names, word(last));
+      joinedNames.forEach((name) => visit(names, word(name)));
+      visit(departments, word(department));
     }
   }
 }
