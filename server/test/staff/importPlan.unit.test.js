@@ -13,7 +13,7 @@ const known = (fields) => ({
   phone: null,
   department: null,
   hidden: false,
-  hasAccount: false,
+  authUserId: null,
   ...fields,
 });
 
@@ -60,7 +60,7 @@ test.each([
   [
     'a sign-in address is never replaced',
     [{email: B, phone: PHONE}],
-    [{email: A, phone: PHONE, hasAccount: true}],
+    [{email: A, phone: PHONE, authUserId: 'account'}],
     ['created'],
   ],
   [
@@ -159,7 +159,7 @@ test('a second import of any file changes nothing, and no address is shared', ()
     return [
       ...staff.map((person) => ({
         ...person,
-        ...update.find(({id}) => id === person.id),
+        ...update.find(({existing}) => existing === person)?.details,
       })),
       ...create.map((details, index) =>
         known({...details, id: staff.length + index}),

@@ -75,7 +75,7 @@ export function matchPeople(
 /** Another address means another person, unless the phone is the same. A sign-in address never changes. */
 function couldBe(person: FilePerson, known: KnownPerson): boolean {
   const samePhone = Boolean(person.phone) && person.phone === known.phone;
-  return !person.email || !known.email || (samePhone && !known.hasAccount);
+  return !person.email || !known.email || (samePhone && !known.authUserId);
 }
 
 function dropRepeats(people: FilePerson[]): {

@@ -20,7 +20,8 @@ export interface Details extends Named {
 export interface KnownPerson extends Details {
   id: string;
   subCompanyId: string | null;
-  hasAccount: boolean;
+  departmentId: string | null;
+  authUserId: string | null;
 }
 
 export interface Known {
@@ -34,7 +35,7 @@ export interface Known {
 export interface Plan {
   report: ImportReport;
   create: Details[];
-  update: (Details & {id: string})[];
+  update: {existing: KnownPerson; details: Details}[];
 }
 
 const REASONS: Record<SkipCause, string> = {
@@ -84,7 +85,7 @@ export function planImport(people: FilePerson[], known: Known): Plan {
       create.push(details);
     } else if (existing.subCompanyId === null || differs(details, existing)) {
       action = 'updated';
-      update.push({...details, id: existing.id});
+      update.push({existing, details});
     }
     rows.push({
       row,
