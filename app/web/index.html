@@ -8,11 +8,11 @@
     <meta name="theme-color" content="#C2500A" />
     <meta name="color-scheme" content="only light" />
     <title>Office Reception</title>
-    <link rel="icon" href="./mark.svg" />
-    <link rel="stylesheet" href="./page.css" />
+    <link rel="icon" href="/mark.svg" />
+    <link rel="stylesheet" href="/page.css" />
   </head>
   <body>
     <div id="root" role="main"></div>
-    <script type="module" src="./main.tsx"></script>
+    <script type="module" src="/main.tsx"></script>
   </body>
 </html>

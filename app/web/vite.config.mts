@@ -15,6 +15,9 @@ const webFirst = [...extensions.map((end) => `.web${end}`), ...extensions];
 // React Native's libraries publish JSX in .js files.
 const moduleTypes = {'.js': 'jsx'} as const;
 
+// In development, all that is neither a page of the app nor one of its files goes to the server.
+const SERVER_PATHS = '^/(?!$|app(/|$)|@|\\?|[^?]*\\.)';
+
 export default defineConfig(({mode}) => ({
   root,
   plugins: [iconFont(source), precompress(), pwa()],
@@ -38,6 +41,14 @@ export default defineConfig(({mode}) => ({
         replacement: `${source}/$1/`,
       },
     ],
+  },
+  server: {
+    proxy: {
+      [SERVER_PATHS]: {
+        target: `http://127.0.0.1:${process.env.RECEPTION_PORT ?? 8080}`,
+        ws: true,
+      },
+    },
   },
   optimizeDeps: {
     rolldownOptions: {moduleTypes, resolve: {extensions: webFirst}},
