@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
   },
   floating: {borderRadius: theme.radius.large},
   head: {flexDirection: 'row', alignItems: 'center', padding: theme.space(2)},
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: theme.space(2)},
   fixed: {flexShrink: 1},
 });

@@ -49,6 +49,10 @@ const styles = StyleSheet.create({
     gap: theme.space(2),
     padding: theme.space(1),
   },
-  title: {flex: 1},
+  title: {
+    flex: 1,
+    paddingRight: theme.space(2),
+    paddingVertical: theme.space(1),
+  },
   alone: {paddingLeft: theme.space(5)},
 });
