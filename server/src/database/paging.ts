@@ -68,3 +68,24 @@ export async function pageByName<
   }
   return toPage((await page.execute()) as Row[], (row) => row.sortName);
 }
+
+const timeKey = z.coerce.number().int().min(0);
+
+/** The rows that follow a cursor, newest first, with one more than a page for `toPage`. */
+export function newestFirst<From extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, From, Row>,
+  columns: {time: string; id: string},
+  after?: string,
+): SelectQueryBuilder<Tables, From, Row> {
+  const time = sql.ref(columns.time);
+  const id = sql.ref(columns.id);
+  const page = query
+    .orderBy(time, 'desc')
+    .orderBy(id, 'desc')
+    .limit(PAGE_SIZE + 1);
+  return after
+    ? page.where(
+        sql<boolean>`(${time}, ${id}) < (${sql.join(readCursor(after, timeKey))})`,
+      )
+    : page;
+}

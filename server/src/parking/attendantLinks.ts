@@ -4,18 +4,14 @@ import type {
   AttendantLink,
   MadeAttendantLink,
 } from '@reception/core/api/parking';
-import {sql} from 'kysely';
-import * as z from 'zod';
 import type {Db, Tx} from '../database/database';
-import {mapPage, PAGE_SIZE, readCursor, toPage} from '../database/paging';
+import {mapPage, newestFirst, toPage} from '../database/paging';
 import type {AttendantLinkRow} from '../database/parkingTables';
 import {found} from '../lib/apiError';
 import {iso} from '../lib/clock';
 import {hashToken, randomToken} from '../lib/tokens';
 
 export const ATTENDANT_PATH = '/attendant';
-
-const timeKey = z.coerce.number().int().min(0);
 
 function toLink({id, name, createdAt}: AttendantLinkRow): AttendantLink {
   return {id, name, createdAt: iso(createdAt)};
@@ -25,17 +21,11 @@ export async function listAttendantLinks(
   db: Db,
   after?: string,
 ): Promise<Page<AttendantLink>> {
-  let query = db
-    .selectFrom('attendantLink')
-    .selectAll()
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(PAGE_SIZE + 1);
-  if (after) {
-    query = query.where(
-      sql<boolean>`("createdAt", id) < (${sql.join(readCursor(after, timeKey))})`,
-    );
-  }
+  const query = newestFirst(
+    db.selectFrom('attendantLink').selectAll(),
+    {time: 'createdAt', id: 'id'},
+    after,
+  );
   return mapPage(
     toPage(await query.execute(), ({createdAt}) => createdAt),
     toLink,

@@ -1,15 +1,11 @@
 import type {Page} from '@reception/core/api/fields';
 import {searchKey} from '@reception/core/parking/plates';
 import {coverageOf} from '@reception/core/visits/routing';
-import {sql} from 'kysely';
-import * as z from 'zod';
 import type {StaffCaller} from '../access/caller';
 import type {Db} from '../database/database';
-import {PAGE_SIZE, readCursor, toPage} from '../database/paging';
+import {newestFirst, toPage} from '../database/paging';
 import type {TicketRow} from '../database/parkingTables';
 import {momentAt} from './tickets';
-
-const timeKey = z.coerce.number().int().min(0);
 
 /** The tickets that core's `isListed` shows, of the sub-companies that the caller covers. */
 export async function listTickets(
@@ -38,19 +34,12 @@ export async function listTickets(
     )
     .where((eb) =>
       eb('searchKey', 'like', `%${key}%`).or('number', 'like', `%${key}%`),
-    )
-    .orderBy('issuedAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(PAGE_SIZE + 1);
+    );
   if (coverage !== 'all') {
     query = query.where('subCompanyId', 'in', coverage);
   }
-  if (after) {
-    query = query.where(
-      sql<boolean>`("issuedAt", id) < (${sql.join(readCursor(after, timeKey))})`,
-    );
-  }
-  return toPage(await query.execute(), ({issuedAt}) => issuedAt);
+  const page = newestFirst(query, {time: 'issuedAt', id: 'id'}, after);
+  return toPage(await page.execute(), ({issuedAt}) => issuedAt);
 }
 
 /** The valid tickets of plates with these letters and digits, whatever their hyphens; longest first. */
