@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '@reception/core/time/durations';
+import ipaddr from 'ipaddr.js';
 import {sql} from 'kysely';
-import type {Tx} from '../database/database';
+import type {Db, Tx} from '../database/database';
 import {ApiError} from '../lib/apiError';
 import {hashToken} from '../lib/tokens';
 import type {Services} from '../services';
@@ -8,9 +9,21 @@ import type {Services} from '../services';
 export const ATTEMPT_WINDOW_MS = 10 * MINUTE_MS;
 
 export interface Allowance {
-  /** What is counted, such as a kind of guess and the address that it comes from. */
+  /** What is counted, such as a kind of guess and the network that it comes from. */
   key: string;
   max: number;
+}
+
+/** One IPv6 machine has a whole /64 to choose its address from. */
+export function networkOf(ip: string): string {
+  if (!ipaddr.isValid(ip)) {
+    return ip;
+  }
+  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
+}
+
+function tooMany(resetAt: number, now: number): ApiError {
+  return new ApiError('too_many_attempts', {retryAfterMs: resetAt - now});
 }
 
 /** Counts one use, or throws once the allowance is spent. */
@@ -33,32 +46,65 @@ export async function spend(
     .returning(['count', 'resetAt'])
     .executeTakeFirstOrThrow();
   if (count > max) {
-    throw new ApiError('too_many_attempts', {retryAfterMs: resetAt - now});
+    throw tooMany(resetAt, now);
   }
 }
 
-/** A guess is counted before it is checked, so that many at once cannot pass the limit. A right one is given back. */
-export async function limitGuesses<Result>(
+async function refuseIfSpent(
+  db: Db,
+  {key, max}: Allowance,
+  now: number,
+): Promise<void> {
+  const spent = await db
+    .selectFrom('attempt')
+    .select('resetAt')
+    .where('key', '=', hashToken(key))
+    .where('count', '>=', max)
+    .where('resetAt', '>', now)
+    .executeTakeFirst();
+  if (spent) {
+    throw tooMany(spent.resetAt, now);
+  }
+}
+
+const lastInLine = new Map<string, Promise<unknown>>();
+
+async function inTurn<Result>(
+  key: string,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const turn = (lastInLine.get(key) ?? Promise.resolve()).then(work, work);
+  lastInLine.set(key, turn);
+  try {
+    return await turn;
+  } finally {
+    if (lastInLine.get(key) === turn) {
+      lastInLine.delete(key);
+    }
+  }
+}
+
+/**
+ * Only wrong guesses count, so a whole office can sign in at once from behind one address.
+ * Guesses that share their first allowance are checked one by one, so a burst cannot pass the limit.
+ */
+export function limitGuesses<Result>(
   {database, clock}: Pick<Services, 'database' | 'clock'>,
   allowances: Allowance[],
   check: () => Promise<Result | undefined>,
 ): Promise<Result | undefined> {
-  await database.write(async (tx) => {
+  return inTurn(allowances[0]?.key ?? '', async () => {
     for (const allowance of allowances) {
-      await spend(tx, allowance, clock.now());
+      await refuseIfSpent(database.db, allowance, clock.now());
     }
+    const result = await check();
+    if (result === undefined) {
+      await database.write(async (tx) => {
+        for (const allowance of allowances) {
+          await spend(tx, allowance, clock.now());
+        }
+      });
+    }
+    return result;
   });
-  const result = await check();
-  if (result !== undefined) {
-    await database.write(async ({db}) => {
-      for (const {key} of allowances) {
-        await db
-          .updateTable('attempt')
-          .set((eb) => ({count: eb('count', '-', 1)}))
-          .where('key', '=', hashToken(key))
-          .execute();
-      }
-    });
-  }
-  return result;
 }

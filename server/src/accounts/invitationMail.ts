@@ -1,7 +1,8 @@
 import type {accountApi} from '@reception/core/api/accounts';
 import type {Result} from '@reception/core/api/endpoint';
 import {fullName} from '@reception/core/text/names';
-import {spend} from '../access/attempts';
+import {networkOf, spend} from '../access/attempts';
+import {lockOrganisation} from '../database/serverState';
 import {ApiError, found} from '../lib/apiError';
 import {translator} from '../lib/translate';
 import {mailBody} from '../mail/mailBody';
@@ -28,14 +29,19 @@ export async function invite(
   origin = '',
 ): Promise<Result<typeof accountApi.invite>> {
   const {database, clock, mailer, settings, log} = services;
-  const {email, language, authUserId} = found(
-    await findPerson(database.db, staffId),
-  );
-  if (!email) {
-    throw new ApiError('email_needed', {field: 'email'});
-  }
-  const token = await database.write((tx) =>
-    createInvitation(tx, staffId, clock.now()),
+  const {email, language, authUserId, token} = await database.write(
+    async (tx) => {
+      await lockOrganisation(tx);
+      const person = found(await findPerson(tx.db, staffId));
+      if (!person.email) {
+        throw new ApiError('email_needed', {field: 'email'});
+      }
+      return {
+        ...person,
+        email: person.email,
+        token: await createInvitation(tx, staffId, clock.now()),
+      };
+    },
   );
   const link = invitationLink(settings.publicUrl ?? origin, token);
   if (!mailer) {
@@ -94,7 +100,11 @@ export async function mailResetLink(
   const {database, clock, log} = services;
   requireMail(services);
   await database.write(async (tx) => {
-    await spend(tx, {key: `reset ${ip}`, max: RESETS_PER_ADDRESS}, clock.now());
+    await spend(
+      tx,
+      {key: `reset ${networkOf(ip)}`, max: RESETS_PER_ADDRESS},
+      clock.now(),
+    );
     await spend(
       tx,
       {key: `reset ${email}`, max: RESETS_PER_ACCOUNT},

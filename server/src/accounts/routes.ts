@@ -9,8 +9,8 @@ import {updatePerson} from '../staff/editing';
 import {readRecord} from '../staff/records';
 import {invite, inviteBatch, mailResetLink} from './invitationMail';
 import {acceptInvitation} from './invitations';
-import {checkCredentials} from './passwords';
-import {endSessions, refreshSession, startSession} from './sessions';
+import {signIn} from './passwords';
+import {endSessions, refreshSession} from './sessions';
 import {setUp} from './setup';
 
 export function accountRoutes(app: FastifyInstance, services: Services): void {
@@ -34,10 +34,9 @@ export function accountRoutes(app: FastifyInstance, services: Services): void {
   route(app, accountApi.setUp, ({body, request}) =>
     setUp(services, body, request.ip),
   );
-  route(app, accountApi.signIn, async ({body, request}) => {
-    const {staffId} = await checkCredentials(services, body, request.ip);
-    return write((tx) => startSession(tx, staffId, clock.now()));
-  });
+  route(app, accountApi.signIn, ({body, request}) =>
+    signIn(services, body, request.ip),
+  );
   route(app, accountApi.refresh, ({body}) =>
     write((tx) => refreshSession(tx, body.refreshToken, clock.now())),
   );

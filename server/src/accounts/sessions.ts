@@ -10,6 +10,15 @@ export const REFRESH_LIFE_MS = 60 * DAY_MS;
 /** A used refresh token works this much longer, in case its response was lost. */
 export const REFRESH_GRACE_MS = MINUTE_MS;
 
+/** Without it, a refresh that races with a sign-out or a new password could outlive them on PostgreSQL. */
+export async function lockSessions({db}: Tx, staffId: string): Promise<void> {
+  await db
+    .updateTable('staff')
+    .set((eb) => ({role: eb.ref('role')}))
+    .where('id', '=', staffId)
+    .execute();
+}
+
 async function issueTokens(
   {db}: Tx,
   session: {sessionId: string; staffId: string},
@@ -49,6 +58,16 @@ export async function refreshSession(
   refreshToken: string,
   now: number,
 ): Promise<Tokens> {
+  const hash = hashToken(refreshToken);
+  const owner = await tx.db
+    .selectFrom('sessionToken')
+    .select('staffId')
+    .where('hash', '=', hash)
+    .executeTakeFirst();
+  if (!owner) {
+    throw new ApiError('unauthenticated');
+  }
+  await lockSessions(tx, owner.staffId);
   const graceEnd = now + REFRESH_GRACE_MS;
   const session = await tx.db
     .updateTable('sessionToken')
@@ -60,7 +79,7 @@ export async function refreshSession(
         .else(graceEnd)
         .end(),
     }))
-    .where('hash', '=', hashToken(refreshToken))
+    .where('hash', '=', hash)
     .where('kind', '=', 'refresh')
     .where('expiresAt', '>', now)
     .returning(['sessionId', 'staffId'])
@@ -77,6 +96,7 @@ export async function endSessions(
   staffId: string,
   sessionId?: string,
 ): Promise<void> {
+  await lockSessions(tx, staffId);
   const all = tx.db.deleteFrom('sessionToken').where('staffId', '=', staffId);
   await (sessionId ? all.where('sessionId', '=', sessionId) : all).execute();
   tx.publish('access.revoked', {id: staffId, sessionId});

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {Setup, Tokens} from '@reception/core/api/accounts';
 import {LANGUAGES} from '@reception/core/text/languages';
 import {countryOf} from '@reception/core/time/zones';
-import {limitGuesses} from '../access/attempts';
+import {limitGuesses, networkOf} from '../access/attempts';
 import {readServerState} from '../database/serverState';
 import {ApiError} from '../lib/apiError';
 import {hashToken} from '../lib/tokens';
@@ -33,7 +33,7 @@ export async function setUp(
   if (!expected) {
     throw new ApiError('already_set_up');
   }
-  const allowance = {key: `setup ${ip}`, max: WRONG_SETUP_TOKENS};
+  const allowance = {key: `setup ${networkOf(ip)}`, max: WRONG_SETUP_TOKENS};
   const isRight = await limitGuesses(
     services,
     [allowance],

@@ -19,6 +19,8 @@ import {guardRoutes, OPEN_TO_ANYONE} from './guard';
 
 export const MAX_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
+/** For a client that stops reading. Longer than the slowest answer, a test call. */
+const IDLE_TIMEOUT_MS = 3 * MINUTE_MS;
 
 function readBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -68,11 +70,16 @@ function secureHeaders(app: FastifyInstance, {sentryDsn}: Settings): void {
 /** Fastify with all that every route shares: limits, headers, rights, errors and OpenAPI. */
 export async function createApp(services: Services): Promise<FastifyInstance> {
   const app = Fastify({
-    loggerInstance: services.log as FastifyBaseLogger,
+    // Plugins log a request's address, which may be a link.
+    loggerInstance: services.log.child(
+      {},
+      {redact: {paths: ['path', 'req'], remove: true}},
+    ) as FastifyBaseLogger,
     logController: new LogController({disableRequestLogging: true}),
     trustProxy: services.settings.trustProxy ?? false,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: IDLE_TIMEOUT_MS,
     frameworkErrors: sendFailure,
   });
   app.setValidatorCompiler(validatorCompiler);

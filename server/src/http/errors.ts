@@ -46,6 +46,9 @@ export function sendFailure(
       Math.max(1, Math.ceil(details.retryAfterMs / SECOND_MS)),
     );
   }
+  if (status === 401) {
+    reply.header('www-authenticate', 'Bearer');
+  }
   const failure: Failure = {error: {code, message, field: details.field}};
   return reply.status(status).send(failure);
 }

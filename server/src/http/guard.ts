@@ -1,5 +1,5 @@
 import type {Callers} from '@reception/core/api/endpoint';
-import type {FastifyInstance} from 'fastify';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {identify, type Caller} from '../access/caller';
 import {mayCall} from '../access/policy';
 import {ApiError} from '../lib/apiError';
@@ -11,6 +11,7 @@ declare module 'fastify' {
   }
   interface FastifyRequest {
     caller: Caller | null;
+    accessChangesSeen: number;
   }
 }
 
@@ -23,14 +24,14 @@ export const OPEN_TO_ANYONE = {
 /** A route is closed unless it says who may call it. The check comes before the body is read. */
 export function guardRoutes(
   app: FastifyInstance,
-  {database, clock}: Services,
+  {database, clock, hub}: Services,
 ): void {
-  app.decorateRequest('caller', null);
-  app.addHook('onRequest', async (request) => {
+  async function admit(request: FastifyRequest): Promise<void> {
     const {callers} = request.routeOptions.config;
     if (callers === 'anyone' || request.is404) {
       return;
     }
+    request.accessChangesSeen = hub.accessChanges;
     const token = /^Bearer +(\S+)$/i.exec(
       request.headers.authorization ?? '',
     )?.[1];
@@ -44,5 +45,15 @@ export function guardRoutes(
       throw new ApiError('forbidden');
     }
     request.caller = caller;
+  }
+
+  app.decorateRequest('caller', null);
+  app.decorateRequest('accessChangesSeen', 0);
+  app.addHook('onRequest', admit);
+  // A body can be held back until after its sender has lost the right to send it.
+  app.addHook('preHandler', async (request) => {
+    if (request.accessChangesSeen !== hub.accessChanges) {
+      await admit(request);
+    }
   });
 }

@@ -9,6 +9,7 @@ import type {FastifyInstance, FastifyRequest, RouteOptions} from 'fastify';
 import pickBy from 'lodash/pickBy';
 import * as z from 'zod';
 import type {Caller, KioskCaller, StaffCaller} from '../access/caller';
+import {ApiError} from '../lib/apiError';
 
 interface CallerOf extends Record<Callers, Caller | null> {
   anyone: null;
@@ -24,6 +25,15 @@ export type Call<E extends Endpoint> = Received<E> & {
   request: FastifyRequest;
   file: E extends {maxFileBytes: number} ? Buffer : never;
 };
+
+/** Read as a form, which is what curl sends unasked, a change would succeed and change nothing. */
+async function requireJson({headers}: FastifyRequest): Promise<void> {
+  if (!/^application\/json\b/i.test(headers['content-type'] ?? '')) {
+    throw new ApiError('invalid', {
+      message: 'Send the body as JSON, with Content-Type: application/json.',
+    });
+  }
+}
 
 /** Serves one of core's endpoints. The handler gets an allowed caller and parsed input. */
 export function route<E extends Endpoint>(
@@ -49,6 +59,7 @@ export function route<E extends Endpoint>(
         default: failure,
       },
     }),
+    preValidation: endpoint.body ? [requireJson] : [],
     async handler(request, reply) {
       const {caller, params, query, body} = request;
       const file = maxFileBytes && (body ?? Buffer.alloc(0));

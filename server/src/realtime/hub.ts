@@ -12,6 +12,12 @@ import type {Bus} from '../database/bus';
 export const MAX_UNREAD_BYTES = 1024 * 1024;
 export const CLOSE_RECONNECT = 1012;
 
+export function dropIfBehind(socket: WebSocket): void {
+  if (socket.bufferedAmount > MAX_UNREAD_BYTES) {
+    socket.terminate();
+  }
+}
+
 export interface Client<Who extends Caller = Caller> {
   socket: WebSocket;
   caller: Who;
@@ -59,11 +65,8 @@ export class Audience<Who extends Caller, Event> {
   send(clients: Iterable<Client<Who>>, event: Event | ConnectionEvent): void {
     const message = Buffer.from(JSON.stringify(event));
     for (const {socket} of clients) {
-      if (socket.bufferedAmount > MAX_UNREAD_BYTES) {
-        socket.terminate();
-      } else {
-        socket.send(message, {binary: false});
-      }
+      dropIfBehind(socket);
+      socket.send(message, {binary: false});
     }
   }
 
@@ -115,13 +118,22 @@ export class Audience<Who extends Caller, Event> {
 export class Hub {
   readonly kiosks = new Audience<KioskCaller, KioskEvent>();
   readonly staff = new Audience<StaffCaller, StaffEvent>();
-  /** Lets a socket see that rights changed while its token was being looked up. */
+  /** Lets a socket or a request see that rights changed since its token was looked up. */
   accessChanges = 0;
 
   constructor(bus: Bus) {
     const {kiosks, staff} = this;
+    for (const name of [
+      'access.revoked',
+      'access.changed',
+      'kiosk.changed',
+      'missed',
+    ] as const) {
+      bus.on(name, () => {
+        this.accessChanges += 1;
+      });
+    }
     bus.on('access.revoked', ({id, sessionId}) => {
-      this.accessChanges += 1;
       kiosks.close(kiosks.withId(id), CLOSE_UNAUTHENTICATED);
       staff.close(
         staff
@@ -131,7 +143,6 @@ export class Hub {
       );
     });
     bus.on('access.changed', ({id}) => {
-      this.accessChanges += 1;
       staff.close(staff.withId(id), CLOSE_RECONNECT);
     });
     // A client that reconnects fetches what it missed.

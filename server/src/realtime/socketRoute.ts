@@ -7,14 +7,16 @@ import {
 import {SECOND_MS} from '@reception/core/time/durations';
 import type {FastifyInstance} from 'fastify';
 import attempt from 'lodash/attempt';
+import {LRUCache} from 'lru-cache';
 import type {RawData, WebSocket} from 'ws';
 import {identify, type Caller} from '../access/caller';
 import {OPEN_TO_ANYONE} from '../http/guard';
 import type {Services} from '../services';
-import {CLOSE_RECONNECT} from './hub';
+import {CLOSE_RECONNECT, dropIfBehind} from './hub';
 
 export const MAX_MESSAGE_BYTES = 4096;
 export const AUTH_WITHIN_MS = 5 * SECOND_MS;
+export const MAX_STRANGERS = 5000;
 export const HEARTBEAT_MS = 30 * SECOND_MS;
 const CLOSE_BAD_MESSAGE = 1008;
 const PONG = JSON.stringify({type: 'pong'});
@@ -34,6 +36,7 @@ async function admit(
   {database, clock, hub}: Services,
   socket: WebSocket,
   token: string,
+  onKnown: () => void,
 ): Promise<Caller | null> {
   let caller: Caller | null;
   let changesBefore: number;
@@ -46,26 +49,43 @@ async function admit(
     socket.close(CLOSE_UNAUTHENTICATED);
     return null;
   }
+  onKnown();
   await (caller.kind === 'kiosk'
     ? hub.kiosks.join({socket, caller})
     : hub.staff.join({socket, caller}));
   return caller;
 }
 
-function converse(services: Services, socket: WebSocket): void {
+/** The sockets that have shown no valid token. The oldest makes room, so a flood cannot keep a kiosk out. */
+type Strangers = LRUCache<WebSocket, true>;
+
+function converse(
+  services: Services,
+  socket: WebSocket,
+  strangers: Strangers,
+): void {
   const {clock, database, log} = services;
-  const stopWaiting = clock.after(AUTH_WITHIN_MS, () => socket.terminate());
+  const cancelDeadline = clock.after(AUTH_WITHIN_MS, () => socket.terminate());
+  strangers.set(socket, true);
   let admission: Promise<Caller | null> | undefined;
+
+  function stopWaiting(): void {
+    cancelDeadline();
+    strangers.delete(socket);
+  }
 
   async function hear(message: ClientMessage | undefined): Promise<void> {
     if (message?.type === 'auth' && !admission) {
-      stopWaiting();
-      admission = admit(services, socket, message.token);
+      admission = admit(services, socket, message.token, stopWaiting);
     }
     const caller = await admission;
+    if (socket.readyState !== socket.OPEN) {
+      return;
+    }
     if (!message || !admission) {
       socket.close(CLOSE_BAD_MESSAGE);
     } else if (message.type === 'ping') {
+      dropIfBehind(socket);
       socket.send(PONG);
     } else if (message.type === 'notice.seen' && caller?.kind === 'staff') {
       const data = {staffId: caller.id, visitId: message.data.visitId};
@@ -74,6 +94,7 @@ function converse(services: Services, socket: WebSocket): void {
   }
 
   socket.once('close', stopWaiting);
+  socket.on('ping', () => dropIfBehind(socket));
   socket.on('message', (data) =>
     hear(parse(data)).catch((err: unknown) => {
       log.error({err}, 'A socket could not be served');
@@ -113,8 +134,13 @@ export async function socketRoute(
       app.websocketServer.clients.forEach((socket) => socket.terminate());
     },
   });
+  const strangers: Strangers = new LRUCache({
+    max: MAX_STRANGERS,
+    dispose: (_value, socket, reason) =>
+      reason === 'evict' && socket.terminate(),
+  });
   app.get('/ws', {...OPEN_TO_ANYONE, websocket: true}, (socket) =>
-    converse(services, socket),
+    converse(services, socket, strangers),
   );
   dropSilentSockets(app, services);
 }
