@@ -1,7 +1,12 @@
 import {defineConfig} from '@playwright/test';
+import {register} from 'tsx/esm/api';
 import {chromiumOnPath} from './scripts/lib/chromium.js';
 
+// Tests run the server from its source, which imports as a bundler would.
+register();
+
 export default defineConfig({
+  build: {external: ['**/*.{ts,json}']},
   testDir: 'e2e',
   testMatch: '**/*.spec.js',
   fullyParallel: true,

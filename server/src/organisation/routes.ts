@@ -29,7 +29,12 @@ async function firstSteps(db: Db): Promise<Overview['firstSteps']> {
     db.selectFrom('subCompany').select('id').limit(1).executeTakeFirst(),
     staff.where('subCompanyId', 'is not', null).executeTakeFirst(),
     staff.where('role', '=', 'receptionist').executeTakeFirst(),
-    db.selectFrom('kiosk').select('id').limit(1).executeTakeFirst(),
+    db
+      .selectFrom('kiosk')
+      .select('id')
+      .where('tokenHash', 'is not', null)
+      .limit(1)
+      .executeTakeFirst(),
   ]);
   return {
     subCompany: Boolean(subCompany),

@@ -8,9 +8,9 @@ import {createClient} from './client.js';
 import {freePorts} from './program.js';
 import {furnish, SETUP_TOKEN} from './furnish.js';
 
-const BIN = fileURLToPath(
-  new URL('../../../dist/reception.js', import.meta.url),
-);
+const BIN =
+  process.env.TEST_INSTALLED_BIN ??
+  fileURLToPath(new URL('../../../dist/reception.js', import.meta.url));
 
 /** The built `reception` command as a real process, on the real clock. */
 export async function runBuiltOffice({
