@@ -2,6 +2,7 @@
 import {existsSync} from 'node:fs';
 import {program} from 'commander';
 import pickBy from 'lodash/pickBy';
+import {backUpCommand, restoreCommand} from './cli/backup';
 import {GETTING_STARTED} from './cli/help';
 import {resetPassword} from './cli/resetPassword';
 import {serve} from './cli/serve';
@@ -43,6 +44,19 @@ program
   .option('--port <number>', 'the port to listen on')
   .action((options: ServeOptions) =>
     serve(settings(options), Boolean(options.demo)),
+  );
+
+program
+  .command('backup <file>')
+  .description('write everything to one file; the server may be running')
+  .action((file: string) => backUpCommand(settings(), file));
+
+program
+  .command('restore <file>')
+  .description('load a backup; stop the server first')
+  .option('--force', 'replace the data that is there')
+  .action((file: string, {force}: {force?: boolean}) =>
+    restoreCommand(settings(), file, Boolean(force)),
   );
 
 program

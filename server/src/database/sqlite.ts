@@ -35,7 +35,7 @@ class TransactionalAdapter extends SqliteAdapter {
 }
 
 /** The system drops this lock when its process ends, however that happens. */
-function lockBeside(path: string): Sqlite.Database {
+export function lockBeside(path: string): Sqlite.Database {
   const lock = new Sqlite(`${path}.lock`, {timeout: 0});
   try {
     lock.pragma('journal_mode = memory');

@@ -1,0 +1,56 @@
+import sharp from 'sharp';
+
+/** Puts something in every table, and gives back what a client of that office would hold. */
+export async function fillOffice(office) {
+  const {admin, subCompany} = office;
+  const png = await sharp({
+    create: {width: 8, height: 8, channels: 3, background: '#c2500a'},
+  })
+    .png()
+    .toBuffer();
+  const {url: logoUrl} = await admin.post('/images?kind=logo', png);
+  await admin.patch(`/sub-companies/${subCompany.id}`, {
+    logoUrl,
+    welcomeText: {sv: 'Välkommen'},
+    wifiSsid: 'Guest',
+  });
+  const department = await admin.post('/departments', {
+    subCompanyId: subCompany.id,
+    name: 'Försäljning',
+  });
+  const host = await office.addUser({
+    firstName: 'Åsa',
+    lastName: '王',
+    departmentId: department.id,
+    hidden: true,
+  });
+  await host.put('/me/quick-replies', {
+    items: [{text: {en: 'Two minutes', sv: 'Två minuter'}}],
+  });
+  await admin.post(`/staff/${(await office.addStaff()).id}/invitation`);
+  const kiosk = await office.addKiosk();
+  const visit = await kiosk.visit(host);
+  await host.post(`/visits/${visit.id}/reply`, {text: 'On my way down'});
+  const ticket = await kiosk.post('/parking', {
+    plate: 'abc-123',
+    hostId: host.id,
+  });
+  await admin.post(`/parking/${ticket.id}/extend`, {hours: 2});
+  await admin.post('/attendant-links', {name: 'Car park'});
+  return {kiosk, host, logoUrl, ticket};
+}
+
+/** All that an admin can read, for comparing one server with another. */
+export async function readOffice(admin) {
+  const paths = [
+    '/organisation',
+    '/sub-companies',
+    '/departments',
+    '/staff/records',
+    '/quick-replies',
+    '/visits',
+  ];
+  return Object.fromEntries(
+    await Promise.all(paths.map(async (path) => [path, await admin.get(path)])),
+  );
+}
