@@ -1,6 +1,6 @@
 import {createStackNavigator} from '@react-navigation/stack';
 import type {ParseKeys} from 'i18next';
-import type {ComponentType, ReactElement} from 'react';
+import type {ComponentType, FunctionComponent, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {DrawerEntry} from './drawerEntry';
 import {stackOptions} from './stackOptions';
@@ -10,7 +10,7 @@ const Stack = createStackNavigator();
 export interface StackScreen {
   name: string;
   // Each screen types its own route.
-  component: ComponentType<never>;
+  component: ComponentType | FunctionComponent<never>;
   path?: string;
   /** The drawer item's own title unless given. */
   titleKey?: ParseKeys;
