@@ -1,4 +1,5 @@
 import {DAY_MS} from '@reception/core/time/durations';
+import {removeUnusedImages} from './media/unusedImages';
 import {findOrganisation} from './organisation/organisation';
 import {erasePlatesBefore} from './parking/erase';
 import type {Services} from './services';
@@ -23,6 +24,7 @@ async function removeOldTokens({database, clock}: Services): Promise<void> {
 
 export async function keepHouse(services: Services): Promise<void> {
   await removeOldTokens(services);
+  await removeUnusedImages(services);
   const days = (await findOrganisation(services.database.db))?.eraseAfterDays;
   if (days) {
     const before = services.clock.now() - days * DAY_MS;

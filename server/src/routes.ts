@@ -1,11 +1,13 @@
 import type {FastifyInstance} from 'fastify';
 import {accountRoutes} from './accounts/routes';
 import {kioskRoutes} from './kiosks/routes';
+import {mediaRoutes} from './media/routes';
 import {failedUrlRoute} from './notices/failedUrl';
 import {organisationRoutes} from './organisation/routes';
 import {parkingRoutes} from './parking/routes';
 import type {Services} from './services';
 import {departmentRoutes} from './staff/departments';
+import {staffImportRoutes} from './staff/import/routes';
 import {quickReplyRoutes} from './staff/quickReplies';
 import {staffRoutes} from './staff/routes';
 import {replyPageRoutes} from './visits/replyPage/routes';
@@ -14,7 +16,9 @@ import {visitRoutes} from './visits/routes';
 export const ROUTES: ((app: FastifyInstance, services: Services) => void)[] = [
   organisationRoutes,
   departmentRoutes,
+  mediaRoutes,
   staffRoutes,
+  staffImportRoutes,
   quickReplyRoutes,
   accountRoutes,
   kioskRoutes,

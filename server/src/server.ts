@@ -58,7 +58,7 @@ async function prepareDatabase(database: Database): Promise<void> {
   await database.occupy('serve');
   await migrate(database.db);
   await database.write(ensureServerState);
-  if (!database.isShared) {
+  if (await database.isAlone()) {
     await database.write(endAllLeases);
   }
 }

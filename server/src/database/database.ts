@@ -10,7 +10,8 @@ export interface Database {
   /** Runs the work as one transaction, durable when the promise resolves. */
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
   bus: Bus;
-  /** Whether other server processes may be using it too. */
+  /** Whether no other server process is using it just now. */
+  isAlone(): Promise<boolean>;
   isShared: boolean;
   /** Marks it as in use until it is closed, or throws if it cannot be used so. */
   occupy(purpose: 'serve' | 'restore'): Promise<void>;

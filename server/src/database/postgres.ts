@@ -4,7 +4,7 @@ import pg from 'pg';
 import type {Logger} from 'pino';
 import {Bus} from './bus';
 import {Tx, type Database} from './database';
-import {PostgresListener} from './postgresListener';
+import {countUsers, PostgresListener} from './postgresListener';
 import type {Tables} from './tables';
 
 // Times and counts are far below 2^53.
@@ -30,6 +30,7 @@ export function openPostgres(url: string, log: Logger): Database {
     db,
     bus,
     isShared: true,
+    isAlone: async () => (await countUsers(db)) <= 1,
     async write(work) {
       const done = await db.transaction().execute(async (transaction) => {
         const tx = new Tx(transaction);

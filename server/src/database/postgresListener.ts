@@ -5,11 +5,20 @@ import pg from 'pg';
 import type {Logger} from 'pino';
 import {UsageError} from '../lib/apiError';
 import type {Bus, BusEvent} from './bus';
-import type {Tx} from './database';
+import type {Db, Tx} from './database';
 
 const CHANNEL = 'reception';
 const IN_USE_LOCK = 0x72656370;
 const RECONNECT_MS = SECOND_MS;
+
+/** How many processes hold the lock. */
+export async function countUsers(db: Db): Promise<number> {
+  const {rows} = await sql`
+    select pid from pg_locks join pg_database on pg_database.oid = database
+    where locktype = 'advisory' and objid = ${IN_USE_LOCK} and datname = current_database()
+  `.execute(db);
+  return rows.length;
+}
 
 /** Carries events between processes, and holds the lock that says the database is in use. */
 export class PostgresListener {

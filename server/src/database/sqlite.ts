@@ -84,6 +84,7 @@ export function openSqlite(path: string, log: Logger): Database {
     bus,
     write: groupCommit(file, db, bus),
     isShared: false,
+    isAlone: async () => true,
     async occupy() {
       lock = path === IN_MEMORY ? undefined : lockBeside(path);
     },

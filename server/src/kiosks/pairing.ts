@@ -1,7 +1,7 @@
 import {PAIRING_CODE_LENGTH} from '@reception/core/api/kiosks';
 import {MINUTE_MS} from '@reception/core/time/durations';
 import {customAlphabet} from 'nanoid';
-import {limitGuesses} from '../access/attempts';
+import {limitGuesses, networkOf} from '../access/attempts';
 import {newKioskToken} from '../access/caller';
 import type {Db, Tx} from '../database/database';
 import type {KioskRow} from '../database/tables';
@@ -56,7 +56,10 @@ export async function pair(
 ): Promise<{token: string; kioskId: string}> {
   const {database, clock} = services;
   const token = newKioskToken();
-  const allowance = {key: `pairing ${ip}`, max: WRONG_CODES_PER_ADDRESS};
+  const allowance = {
+    key: `pairing ${networkOf(ip)}`,
+    max: WRONG_CODES_PER_ADDRESS,
+  };
   const kiosk = await limitGuesses(services, [allowance], () =>
     database.write(({db}) =>
       db

@@ -36,7 +36,7 @@ export async function fillOffice(office) {
     hostId: host.id,
   });
   await admin.post(`/parking/${ticket.id}/extend`, {hours: 2});
-  await admin.post('/attendant-links', {name: 'Car park'});
+  await admin.post('/parking/attendant-links', {name: 'Car park'});
   return {kiosk, host, logoUrl, ticket};
 }
 
