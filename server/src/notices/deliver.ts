@@ -1,4 +1,3 @@
-import {isOpen} from '@reception/core/visits/states';
 import {ApiError} from '../lib/apiError';
 import {readOrganisation} from '../organisation/organisation';
 import type {Services} from '../services';
@@ -8,6 +7,7 @@ import {answerVisit, refusalOf} from '../visits/reply';
 import {settleDelivery} from '../visits/settle';
 import {
   failed,
+  TOO_LATE,
   type Arrival,
   type Channels,
   type SendResult,
@@ -51,14 +51,14 @@ export async function deliver(
       'The recipient is no longer on the staff list.',
     );
   }
-  const timedOut = !isOpen(visit.state) || visit.expiresAt <= now;
-  if (refusalOf(visit, now) || (delivery.channel === 'call' && timedOut)) {
-    return failed('visit_expired', 'The visit ran out of time first.');
+  if (refusalOf(visit, now)) {
+    return TOO_LATE;
   }
   const notice = {
     deliveryId: delivery.id,
     channel: delivery.channel,
     recipient,
+    deadline: visit.expiresAt,
     arrival: await arrivalOf(services, claim),
     link: `${services.settings.publicUrl ?? ''}/r/${token}`,
   };

@@ -31,6 +31,8 @@ export interface Attempt {
   deliveryId: string;
   /** Aborted when the visit ends or the server stops: give up at once. */
   signal: AbortSignal;
+  /** When the visitor stops waiting. No call is placed after it. */
+  deadline: number;
   /** For a gateway to call when it gives up on a message that it had accepted. */
   failedUrl: string;
   /** The recipient's, in their language. */
@@ -77,3 +79,8 @@ export function failed(
 ): SendResult {
   return {state: 'failed', reason, error, passing};
 }
+
+export const TOO_LATE = failed(
+  'visit_expired',
+  'The visit ran out of time first.',
+);

@@ -2,6 +2,7 @@ import type {Channel} from '@reception/core/api/staff';
 import {pickText} from '@reception/core/text/languages';
 import {SECOND_MS} from '@reception/core/time/durations';
 import {hasAddress} from '@reception/core/visits/routing';
+import {databaseFault} from '../database/faults';
 import {pause} from '../lib/clock';
 import {readOrganisation} from '../organisation/organisation';
 import type {Services} from '../services';
@@ -17,12 +18,16 @@ import {
 
 export const KEEP_TRYING_MS = 10 * SECOND_MS;
 const FIRST_PAUSE_MS = SECOND_MS / 2;
+const LONGEST_PAUSE_MS = 2 * SECOND_MS;
+/** No attempt starts with less time than this. */
+const SHORTEST_ATTEMPT_MS = SECOND_MS;
 
 export interface Notice {
   deliveryId: string;
   channel: Channel;
   recipient: Recipient;
   arrival: Arrival;
+  deadline: number;
   link: string;
 }
 
@@ -42,7 +47,7 @@ async function quickRepliesFor(
 export async function sendWithRetries(
   services: Services,
   senders: Channels['senders'],
-  {deliveryId, channel, recipient, arrival, link}: Notice,
+  {deliveryId, channel, recipient, arrival, deadline, link}: Notice,
   interrupted: AbortSignal,
 ): Promise<SendResult> {
   const {clock} = services;
@@ -70,6 +75,7 @@ export async function sendWithRetries(
   const attempt = {
     deliveryId,
     signal: giveUp.signal,
+    deadline,
     failedUrl: failedUrl(services, deliveryId),
     quickReplies: () => quickRepliesFor(services, recipient),
   };
@@ -78,7 +84,7 @@ export async function sendWithRetries(
     if (interrupted.aborted) {
       abort();
     }
-    for (let pauseMs = FIRST_PAUSE_MS; ; pauseMs *= 2) {
+    for (let backoffMs = FIRST_PAUSE_MS; ; backoffMs *= 2) {
       const result = await sender.send(
         channel,
         recipient,
@@ -86,18 +92,28 @@ export async function sendWithRetries(
         link,
         attempt,
       );
-      if (
-        result.state === 'sent' ||
-        !result.passing ||
-        clock.now() + pauseMs >= giveUpAt
-      ) {
+      const pauseMs = Math.min(
+        Math.min(backoffMs, LONGEST_PAUSE_MS) * (1 - Math.random() / 5),
+        giveUpAt - SHORTEST_ATTEMPT_MS - clock.now(),
+      );
+      if (result.state === 'sent' || !result.passing || pauseMs <= 0) {
         return result;
       }
-      await pause(clock, pauseMs * (1 - Math.random() / 5), giveUp.signal);
+      await pause(clock, pauseMs, giveUp.signal);
       if (giveUp.signal.aborted) {
         return result;
       }
     }
+  } catch (err) {
+    if (databaseFault(err as Error)) {
+      throw err;
+    }
+    // Left unsettled, it would keep the visitor waiting on a notice that cannot leave.
+    services.log.error({err, deliveryId, channel}, 'A sender broke down');
+    return failed(
+      'server_unreachable',
+      'It could not be sent; the server log has the cause.',
+    );
   } finally {
     cancelLimit?.();
     interrupted.removeEventListener('abort', abort);

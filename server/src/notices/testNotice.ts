@@ -46,6 +46,7 @@ export function testNoticeRoute(
         channel,
         recipient,
         arrival,
+        deadline: Infinity,
         link: `${settings.publicUrl}/`,
       };
       const sent = await sendWithRetries(

@@ -81,27 +81,23 @@ export async function settleDelivery(
   {id, visitId}: Pick<DeliveryRow, 'id' | 'visitId'>,
   outcome: Outcome,
 ): Promise<void> {
-  let visit = found(await lockVisit(tx, visitId));
+  const visit = found(await lockVisit(tx, visitId));
   const delivery = await recordOutcome(tx, id, outcome);
   if (!delivery) {
     return;
   }
+  const change: Partial<VisitRow> = {};
   if (canBeAnswered(visit.state)) {
     if (delivery.channel === 'push' && delivery.state === 'failed') {
       await fallBackFromPush(services, tx, visit, delivery);
     }
-    const reach = await reachOf(tx.db, visit);
-    if (reach !== visit.reach) {
-      const arrives =
-        reach === 'delivered' &&
-        REACHED_FROM.delivered.some((state) => state === visit.state);
-      visit = found(
-        await changeVisit(tx, visitId, {
-          reach,
-          state: arrives ? 'delivered' : visit.state,
-        }),
-      );
-    }
+    change.reach = await reachOf(tx.db, visit);
   }
-  announce(tx, visit);
+  if (
+    change.reach === 'delivered' &&
+    REACHED_FROM.delivered.some((state) => state === visit.state)
+  ) {
+    change.state = 'delivered';
+  }
+  announce(tx, found(await changeVisit(tx, visitId, change)));
 }

@@ -35,8 +35,14 @@ export function changeVisit(
   return (from ? update.where('state', 'in', from) : update).executeTakeFirst();
 }
 
-export function lockVisit(tx: Tx, id: string): Promise<VisitRow | undefined> {
-  return changeVisit(tx, id, {});
+/** An update that changes nothing is the row lock that both databases have. */
+export function lockVisit({db}: Tx, id: string): Promise<VisitRow | undefined> {
+  return db
+    .updateTable('visit')
+    .set((eb) => ({version: eb.ref('version')}))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
 }
 
 export function announce(tx: Tx, visit: VisitRow): VisitRow {

@@ -63,6 +63,7 @@ export function senders(env, {clock, log} = {}) {
         LINK,
         {
           deliveryId: 'delivery',
+          deadline: Infinity,
           signal: new AbortController().signal,
           failedUrl: 'http://127.0.0.1/failed/abc',
           quickReplies: async () => QUICK_REPLIES,

@@ -33,7 +33,9 @@ function explain(error: NodemailerError): SendResult {
       )
     : failed(
         'server_unreachable',
-        `The mail server could not be reached: ${quote(error.message)}`,
+        error.code === 'EABORT'
+          ? 'The mail server did not answer in time'
+          : `The mail server could not be reached: ${quote(error.message)}`,
         true,
       );
 }

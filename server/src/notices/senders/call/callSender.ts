@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import type {Clock} from '../../../lib/clock';
 import {
   failed,
+  TOO_LATE,
   type Arrival,
   type Attempt,
   type NoticeSender,
@@ -38,9 +39,12 @@ export function callSender(
   async function place(
     staff: Recipient & {phone: string},
     visit: Arrival,
-    {signal, quickReplies}: Attempt,
+    {signal, deadline, quickReplies}: Attempt,
     settle: (result: SendResult) => void,
   ): Promise<void> {
+    if (clock.now() >= deadline) {
+      return settle(TOO_LATE);
+    }
     const script = callScript(staff.language, visit, await quickReplies());
     const [route, message, thanks] = await Promise.all([
       findRoute(account).catch(() => null),

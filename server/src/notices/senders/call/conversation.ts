@@ -5,7 +5,7 @@ import {quote} from '../quote';
 import type {LineEvent, Softphone, Sounds} from './softphone';
 import {lengthMs} from './speech';
 
-export const EXCHANGE_ANSWERS_WITHIN_MS = 8 * SECOND_MS;
+export const EXCHANGE_ANSWERS_WITHIN_MS = 5 * SECOND_MS;
 export const RING_FOR_MS = 30 * SECOND_MS;
 
 const BUSY_CODES = [486, 600, 603];

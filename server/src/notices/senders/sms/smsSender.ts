@@ -63,7 +63,9 @@ export function smsSender(
         .catch((error: NodeJS.ErrnoException) =>
           failed(
             'server_unreachable',
-            `The SMS gateway could not be reached: ${error.code ?? error.message}`,
+            signal.aborted
+              ? 'The SMS gateway did not answer in time'
+              : `The SMS gateway could not be reached: ${error.code ?? error.message}`,
             true,
           ),
         );

@@ -1,0 +1,120 @@
+import {LANGUAGES} from '@reception/core/text/languages';
+import fc from 'fast-check';
+import {expect, test} from 'vitest';
+import {callScript} from '../../src/notices/texts/callScript';
+import {mailText} from '../../src/notices/texts/mailText';
+import {
+  countSegments,
+  fitsGsmAlphabet,
+} from '../../src/notices/texts/smsAlphabet';
+import {smsText} from '../../src/notices/texts/smsText';
+import {arrival, LINK, QUICK_REPLIES} from './sample.js';
+
+test('an SMS reads as sentences', () => {
+  expect(smsText('en', arrival(), LINK)).toBe(
+    `Åsa Öberg is waiting for you. Company: Acme. 3 people. Main door, since 09:05. Reply: ${LINK}`,
+  );
+});
+
+test('an SMS drops its filler words to stay in one segment', () => {
+  const visit = arrival({
+    company: 'Nordic Timber and Steel Trading AB',
+    hostName: 'Maximilian Lindqvist',
+  });
+  expect(smsText('en', visit, LINK)).toBe(
+    `Åsa Öberg, Nordic Timber and Steel Trading AB (3) > Maximilian Lindqvist, Main door 09:05 ${LINK}`,
+  );
+});
+
+test.each(LANGUAGES)('in %s an SMS takes one GSM segment', (language) => {
+  for (const changes of [{}, {hostName: 'Sara Lind'}, {isTest: true}]) {
+    const text = smsText(language, arrival(changes), LINK);
+    expect([fitsGsmAlphabet(text), countSegments(text)]).toEqual([true, 1]);
+  }
+});
+
+test('each language has a wording of its own', () => {
+  const mails = LANGUAGES.map((code) => mailText(code, arrival(), LINK).text);
+  expect(new Set(mails).size).toBe(LANGUAGES.length);
+  expect(smsText('sv', arrival(), LINK)).toContain('Åsa Öberg väntar på dig.');
+});
+
+test('a decomposed Å still goes as GSM', () => {
+  const visit = arrival({visitorName: 'Åsa'.normalize('NFD')});
+  expect(fitsGsmAlphabet(smsText('en', visit, LINK))).toBe(true);
+});
+
+test.each([
+  ['a'.repeat(160), 1],
+  ['a'.repeat(161), 2],
+  ['a'.repeat(159) + '€', 2],
+  ['a'.repeat(307), 3],
+  ['ł'.repeat(70), 1],
+  ['ł'.repeat(71), 2],
+])('segments are counted (%#)', (text, segments) => {
+  expect(countSegments(text)).toBe(segments);
+});
+
+test('names and link are never cut or read as templates', () => {
+  const name = fc
+    .oneof(
+      fc.constantFrom(
+        '{{host}}',
+        '{{link}}',
+        '{{time}}',
+        '$t(notices.call.thanks)',
+        '$&',
+      ),
+      fc.string({unit: 'grapheme-composite', minLength: 2, maxLength: 60}),
+    )
+    .map((text) => text.normalize());
+  const names = fc.record({
+    visitorName: name,
+    company: name,
+    hostName: name,
+    kioskName: name,
+  });
+  fc.assert(
+    fc.property(fc.constantFrom(...LANGUAGES), names, (language, given) => {
+      const sms = smsText(language, arrival(given), LINK);
+      const mail = mailText(language, arrival(given), LINK);
+      expect(sms.endsWith(` ${LINK}`)).toBe(true);
+      expect(mail.subject.startsWith(given.visitorName)).toBe(true);
+      for (const value of Object.values(given)) {
+        expect(sms).toContain(value);
+        expect(mail.text).toContain(value);
+      }
+    }),
+    {seed: 1, numRuns: 500},
+  );
+});
+
+test('a call says who waits, then offers each reply on a key', () => {
+  const {message, choices} = callScript('en', arrival(), QUICK_REPLIES);
+  expect(message).toBe(
+    'This is reception. Åsa Öberg is waiting for you. Company: Acme. 3 people. Main door, since 09:05. Press 1 to reply: On my way. Press 2 to reply: Coming in 5 min.',
+  );
+  expect(Object.fromEntries(choices)).toEqual({1: 'now', 2: 'soon'});
+});
+
+test('the tenth reply is on 0', () => {
+  const ten = Array.from({length: 10}, (_, at) => ({
+    id: `r${at + 1}`,
+    text: 'Hi',
+  }));
+  expect(callScript('en', arrival(), ten).choices.get('0')).toBe('r10');
+});
+
+test('a test notice names no visitor and offers no reply', () => {
+  const visit = arrival({isTest: true});
+  const {message, choices} = callScript('en', visit, QUICK_REPLIES);
+  expect(choices.size).toBe(0);
+  for (const text of [
+    message,
+    smsText('en', visit, LINK),
+    mailText('en', visit, LINK).text,
+  ]) {
+    expect(text).toContain('Nobody is waiting');
+    expect(text).not.toContain('Åsa');
+  }
+});
