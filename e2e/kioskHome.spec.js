@@ -1,14 +1,10 @@
 import {execFileSync} from 'node:child_process';
-import {readFileSync} from 'node:fs';
 import sharp from 'sharp';
+import swedish from '../core/src/locales/sv';
 import {lacks} from '../server/test/support/installed.js';
 import {expectAccessible} from './support/accessibility.js';
 import {expect, test} from './support/test.js';
 import {sendNotice} from './support/visitor.js';
-
-const swedish = JSON.parse(
-  readFileSync(new URL('../core/src/locales/sv.json', import.meta.url)),
-);
 
 /** Restarts the kiosk on a clock that the test can move. */
 async function takeClock(kiosk) {

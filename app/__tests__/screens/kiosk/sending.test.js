@@ -1,7 +1,7 @@
 import {visitApi} from '@reception/core/api/visits';
 import {act, screen} from '@testing-library/react-native';
 import {pass} from '../../support/app';
-import {person} from '../../support/records';
+import {person, visit} from '../../support/records';
 import {NO_ANSWER, refuse} from '../../support/standIn';
 import {
   chooseHost,
@@ -131,6 +131,18 @@ test('a host who cannot be notified again leads to reception, with the name kept
     hostId: null,
     visitorName: 'Maja Holm',
   });
+});
+
+test("the countdown is right after the tablet's clock has jumped", async () => {
+  const lobby = await openLobby();
+  const {createdAt, expiresAt} = visit();
+  lobby.server.on(visitApi.create, ({body}) =>
+    visit({...body, createdAt, expiresAt}),
+  );
+  jest.setSystemTime(Date.now() + 3_600_000);
+  await sendNotice();
+  await pass(31_000);
+  expect(screen.getByTestId('countdown')).toHaveTextContent('2:29');
 });
 
 test('a host on holiday brings a warning', async () => {

@@ -7,7 +7,7 @@ import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {useAppSelector} from 'store/hooks';
 import {selectWifiNetworks, type WifiNetwork} from 'store/kiosk/selectors';
 import {KioskPage} from './components/KioskPage';
@@ -19,7 +19,9 @@ function Detail({label, text}: {label: string; text: string}): ReactElement {
   return (
     <View>
       <Text color="muted">{label}</Text>
-      <Text variant="heading">{text}</Text>
+      <Text variant="heading" style={styles.exact}>
+        {text}
+      </Text>
     </View>
   );
 }
@@ -65,13 +67,20 @@ export function WifiScreen(): ReactElement {
           onChange={setChosenId}
         />
       )}
-      <Card>
-        {network ? <Network {...network} /> : <Text>{t('errors.not_found')}</Text>}
+      <Card style={styles.centred}>
+        {network ? (
+          <Network {...network} />
+        ) : (
+          <Text>{t('errors.not_found')}</Text>
+        )}
       </Card>
     </KioskPage>
   );
 }
 
 const styles = StyleSheet.create({
+  centred: {marginVertical: 'auto'},
+  // So that l, I and 1 can be told apart.
+  exact: {fontFamily: Platform.select({ios: 'Menlo', default: 'monospace'})},
   words: {flexGrow: 1, flexShrink: 1, flexBasis: CODE_SIZE},
 });

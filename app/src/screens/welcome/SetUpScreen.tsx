@@ -26,6 +26,12 @@ const languages = LANGUAGES.map((value) => ({
   label: LANGUAGE_NAMES[value],
 }));
 
+function deviceTimezone(): string {
+  const guess = moment.tz.guess();
+  // The library's guess for a device set to UTC. It would imply Ivorian phone numbers.
+  return guess === 'Africa/Abidjan' ? 'UTC' : guess;
+}
+
 export function SetUpScreen(): ReactElement {
   const {t} = useTranslation();
   const token = useAppSelector((state) =>
@@ -39,7 +45,7 @@ export function SetUpScreen(): ReactElement {
     token: token ?? '',
     organisation: {
       name: '',
-      timezone: moment.tz.guess(),
+      timezone: deviceTimezone(),
       defaultLanguage: 'en',
     },
     admin: {firstName: '', lastName: '', email: '', password: ''},

@@ -2,7 +2,7 @@ import {visitApi} from '@reception/core/api/visits';
 import {SECOND_MS} from '@reception/core/time/durations';
 import {canBeAnswered} from '@reception/core/visits/states';
 import {isApiError} from 'services/apiError';
-import {serverNow} from 'services/clock';
+import {followServerTime, serverNow} from 'services/clock';
 import {remembered} from 'services/storage';
 import {kioskEvents} from 'store/connection/events';
 import {connected} from 'store/connection/slice';
@@ -70,9 +70,15 @@ export function* visitSaga(): SagaGenerator<void> {
 
 function* send({visit, host}: ReturnType<typeof sendVisit>['payload']) {
   const {id} = visit;
+  const isFirstTry = (yield* select(selectAttempt))?.id !== id;
   yield* put(attemptMade({id, host}));
   try {
-    yield* put(visitReceived(yield* callApi(visitApi.create, {body: visit})));
+    const created = yield* callApi(visitApi.create, {body: visit});
+    if (isFirstTry) {
+      // The tablet's clock may have been set since the server's time was last heard.
+      followServerTime(created.createdAt);
+    }
+    yield* put(visitReceived(created));
   } catch (error) {
     if (!isInconclusive(error)) {
       yield* put(attemptRefused(id));

@@ -96,7 +96,8 @@ export function ConfirmScreen({
       <Card>
         <TextField
           {...form.field('visitorName')}
-          autoFocus={!group}
+          // The keyboard would push a holiday warning out of view.
+          autoFocus={!group && person?.status !== 'holiday'}
           testID="visitor-name"
           label={t(group ? 'kiosk.group.name' : 'kiosk.confirm.name')}
           autoCapitalize="words"

@@ -1,12 +1,11 @@
-import type {IconName} from 'components/Icon';
-import {IconDisc} from 'components/IconDisc';
+import {Icon, type IconName} from 'components/Icon';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useIsWide} from 'components/useIsWide';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useAppSelector} from 'store/hooks';
 import {selectWifiNetworks} from 'store/kiosk/selectors';
 import {theme} from 'theme/theme';
@@ -18,15 +17,22 @@ interface TileProps {
   onPress: () => void;
 }
 
+/** Quieter than the search field, which is the one thing that most visitors need. */
 function Tile({icon, label, onPress}: TileProps): ReactElement {
+  const {width, height} = useWindowDimensions();
   const isWide = useIsWide();
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={[styles.tile, isWide && styles.roomy]}>
-      <IconDisc name={icon} size={isWide ? 64 : 44} />
-      <Text bold center variant="detail">
+      style={[
+        styles.tile,
+        isWide && styles.roomy,
+        height > width && styles.half,
+      ]}>
+      <View style={[StyleSheet.absoluteFill, styles.shade]} />
+      <Icon name={icon} color="white" size={isWide ? 40 : 32} />
+      <Text bold center variant="detail" color="white">
         {label}
       </Text>
     </Touchable>
@@ -72,9 +78,11 @@ const styles = StyleSheet.create({
     flexBasis: 150,
     alignItems: 'center',
     gap: theme.space(1),
-    padding: theme.space(2),
+    paddingHorizontal: theme.space(2),
+    paddingVertical: theme.space(3),
     borderRadius: theme.radius.large,
-    backgroundColor: theme.colors.card,
   },
-  roomy: {gap: theme.space(3), paddingVertical: theme.space(5)},
+  roomy: {gap: theme.space(2), paddingVertical: theme.space(6)},
+  half: {flexBasis: '40%'},
+  shade: {backgroundColor: theme.colors.veil, opacity: 0.5},
 });

@@ -1,4 +1,5 @@
 import {MINUTE_MS, SECOND_MS} from '@reception/core/time/durations';
+import {Spinner} from 'components/Spinner';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import type {ReactElement, ReactNode} from 'react';
@@ -52,15 +53,18 @@ export function Countdown({
         </View>
         {children}
       </Stack>
-      <Text
-        testID="countdown"
-        role="timer"
-        aria-label={t('kiosk.waiting.timeLeft', {time})}
-        variant="title"
-        color="brandDeep"
-        style={styles.digits}>
-        {time}
-      </Text>
+      <Stack row gap={3}>
+        <Spinner />
+        <Text
+          testID="countdown"
+          role="timer"
+          aria-label={t('kiosk.waiting.timeLeft', {time})}
+          variant="title"
+          color="brandDeep"
+          style={styles.digits}>
+          {time}
+        </Text>
+      </Stack>
     </Stack>
   );
 }

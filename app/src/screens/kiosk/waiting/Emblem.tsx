@@ -2,14 +2,15 @@ import {SECOND_MS} from '@reception/core/time/durations';
 import {Disc} from 'components/Disc';
 import {Icon} from 'components/Icon';
 import {IconDisc} from 'components/IconDisc';
-import {useScale} from 'components/scale';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useAppSelector} from 'store/hooks';
 import {selectKioskConfig} from 'store/kiosk/selectors';
 import {HostAvatar} from './HostAvatar';
 import {Countdown} from './Countdown';
 import {counterpart, type Situation} from './wording';
+
+const LARGEST = 192;
 
 interface Props {
   situation: Situation;
@@ -18,7 +19,7 @@ interface Props {
 
 /** The picture above the words, which tells the state from across the lobby. */
 export function Emblem({situation, now}: Props): ReactElement {
-  const size = useScale().avatar * 2.25;
+  const size = Math.min(LARGEST, useWindowDimensions().height / 6);
   const {replyTimeoutSec} = useAppSelector(selectKioskConfig).organisation;
   const face = <HostAvatar host={counterpart(situation)} size={size} />;
   switch (situation.phase) {
@@ -37,7 +38,7 @@ export function Emblem({situation, now}: Props): ReactElement {
           {face}
           <View style={styles.badge}>
             <Disc size={size / 3} color="action">
-              <Icon name="check-bold" color="white" />
+              <Icon name="check-bold" color="white" size={size / 5} />
             </Disc>
           </View>
         </View>

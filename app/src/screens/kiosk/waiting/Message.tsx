@@ -1,5 +1,4 @@
 import {Icon} from 'components/Icon';
-import {Spinner} from 'components/Spinner';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {useIsWide} from 'components/useIsWide';
@@ -39,7 +38,7 @@ function Delivery({situation}: {situation: Situation}): ReactElement {
       {progress.delivered && !offline ? (
         <Icon name="check-circle" color="action" />
       ) : (
-        <Spinner />
+        <Icon name={offline ? 'cloud-off-outline' : 'send-clock-outline'} />
       )}
       <Text color="muted" style={styles.shrinking}>
         {t(`kiosk.waiting.${offline ? 'reconnecting' : step}`)}

@@ -47,5 +47,10 @@ export function WaitingScreen(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
+  card: {
+    minHeight: '65%',
+    marginVertical: 'auto',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });
