@@ -11,9 +11,13 @@ permissions:
 jobs:
   checks:
     runs-on: ubuntu-latest
+    strategy:
+      fail-fast: false
+      matrix:
+        node: [20, 22]
     # Debian, since Ubuntu ships Chromium only as a snap.
     container:
-      image: node:20-bookworm
+      image: node:${{ matrix.node }}-bookworm
       options: --init --ipc=host
     timeout-minutes: 45
     steps:
@@ -23,5 +27,5 @@ jobs:
       - if: failure()
         uses: actions/upload-artifact@v4
         with:
-          name: test-results
+          name: test-results-${{ matrix.node }}
           path: test-results/
