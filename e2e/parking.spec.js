@@ -61,7 +61,8 @@ test('zbar reads the code from a screenshot, and its page shows that ticket with
   openDevice,
 }) => {
   await office.addStaff();
-  const kiosk = await openKiosk(office);
+  // The smallest screen, on which the whole ticket must still fit in one picture.
+  const kiosk = await openKiosk(office, {viewport: PHONE});
   const number = await getTicket(kiosk, 'b no 1234');
   await expect(kiosk.getByTestId('ticket-code')).toBeInViewport({ratio: 1});
   const address = execFileSync(

@@ -3,8 +3,9 @@ import {ticketState, type TicketState} from '@reception/core/parking/tickets';
 import {fullName} from '@reception/core/text/names';
 import {calendarDay} from '@reception/core/time/zones';
 import groupBy from 'lodash/groupBy';
+import union from 'lodash/union';
 import type {Db} from '../database/database';
-import type {TicketRow} from '../database/parkingTables';
+import type {TicketChangeRow, TicketRow} from '../database/parkingTables';
 import {found} from '../lib/apiError';
 import {iso} from '../lib/clock';
 import {readOrganisation} from '../organisation/organisation';
@@ -61,6 +62,21 @@ export function toTicket(
   };
 }
 
+async function changesOf(
+  db: Db,
+  rows: TicketRow[],
+): Promise<TicketChangeRow[]> {
+  const changed = rows.filter(({version}) => version > 0).map(({id}) => id);
+  return changed.length === 0
+    ? []
+    : db
+        .selectFrom('parkingChange')
+        .selectAll()
+        .where('ticketId', 'in', changed)
+        .orderBy('version')
+        .execute();
+}
+
 export async function toStaffTickets(
   services: Services,
   rows: TicketRow[],
@@ -69,32 +85,23 @@ export async function toStaffTickets(
     return [];
   }
   const {db} = services.database;
-  const changes = await db
-    .selectFrom('parkingChange')
-    .selectAll()
-    .where(
-      'ticketId',
-      'in',
-      rows.map(({id}) => id),
-    )
-    .orderBy('version')
-    .execute();
+  const changes = await changesOf(db, rows);
   const people = await db
     .selectFrom('staff')
     .select(['id', 'firstName', 'lastName'])
-    .where('id', 'in', [
-      ...rows.map(({hostId}) => hostId),
-      ...changes.map(({staffId}) => staffId),
-    ])
+    .where(
+      'id',
+      'in',
+      union(
+        rows.map(({hostId}) => hostId),
+        changes.map(({staffId}) => staffId),
+      ),
+    )
     .execute();
   const kiosks = await db
     .selectFrom('kiosk')
     .select(['id', 'name'])
-    .where(
-      'id',
-      'in',
-      rows.map(({kioskId}) => kioskId),
-    )
+    .where('id', 'in', union(rows.map(({kioskId}) => kioskId)))
     .execute();
   const personNames = new Map(
     people.map((person) => [person.id, fullName(person)]),

@@ -8,6 +8,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput} from 'react-native';
 import {theme} from 'theme/theme';
+import {keepCaret} from './keepCaret';
 
 interface Props {
   value: string;
@@ -42,6 +43,7 @@ export function PlateField({
           maxLength={MAX_TYPED_PLATE_LENGTH}
           cursorColor={theme.colors.brand}
           value={value}
+          onChange={({target}) => keepCaret(target, tidyWhileTyping)}
           onChangeText={(typed) => onChange(tidyWhileTyping(typed))}
           onSubmitEditing={onSubmit}
           onFocus={() => setFocused(true)}

@@ -20,8 +20,6 @@ import {useAppSelector} from 'store/hooks';
 import {selectKioskConfig} from 'store/kiosk/selectors';
 import {theme} from 'theme/theme';
 
-const QR_SIZE = 220;
-
 interface Props {
   ticket: Ticket;
   state: TicketState;
@@ -60,7 +58,8 @@ export function TicketCard({ticket, state, now}: Props): ReactElement {
   const until = ticketTime(ticket.validUntil, reader);
   return (
     <Card flush testID="ticket" style={isWide && styles.sideBySide}>
-      <View style={[isWide && styles.fill, {padding, gap}]}>
+      <View
+        style={[isWide && styles.fill, {padding, gap: isWide ? gap : gap / 2}]}>
         <Stack row gap={3} style={styles.apart}>
           <Issuer />
           <Chip {...ticketLook(state, t)} testID="ticket-state" />
@@ -78,7 +77,11 @@ export function TicketCard({ticket, state, now}: Props): ReactElement {
               {ticket.number}
             </Text>
           </View>
-          {state !== 'void' && (
+          {state === 'void' ? (
+            <Text variant="display" color="danger" style={styles.last}>
+              {t('parking.state.void')}
+            </Text>
+          ) : (
             <View testID="ticket-until">
               <Text variant="detail" color="muted">
                 {t(state === 'valid' ? 'parking.validUntil' : 'parking.ranOut')}
@@ -97,16 +100,11 @@ export function TicketCard({ticket, state, now}: Props): ReactElement {
         </Text>
       </View>
       {ticket.checkUrl && (
-        <View
-          style={[
-            styles.stub,
-            isWide ? styles.beside : styles.below,
-            {padding},
-          ]}>
+        <View style={[styles.stub, isWide ? styles.beside : styles.below]}>
           <QrCode
             testID="ticket-code"
             value={ticket.checkUrl}
-            size={QR_SIZE}
+            size={isWide ? 220 : 180}
             label={t('parking.kiosk.qrCode')}
           />
         </View>
@@ -118,6 +116,7 @@ export function TicketCard({ticket, state, now}: Props): ReactElement {
 const styles = StyleSheet.create({
   sideBySide: {flexDirection: 'row'},
   fill: {flex: 1},
+  last: {alignSelf: 'flex-end'},
   shrinking: {flexShrink: 1},
   apart: {justifyContent: 'space-between'},
   logo: {width: 168, height: 56},
@@ -133,6 +132,6 @@ const styles = StyleSheet.create({
     borderColor: theme.colors.outline,
     borderStyle: 'dashed',
   },
-  beside: {borderLeftWidth: 2},
+  beside: {borderLeftWidth: 2, padding: theme.space(3)},
   below: {borderTopWidth: 2},
 });

@@ -6,6 +6,7 @@ import {Button} from 'components/Button';
 import {IconDisc} from 'components/IconDisc';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
+import {useIsWide} from 'components/useIsWide';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -32,6 +33,8 @@ export function TicketScreen({
   );
   const now = useNow(10 * SECOND_MS);
   const state = stateNow(ticket, now);
+  // On a phone the hints give way, so that the whole ticket fits in one photograph.
+  const isWide = useIsWide();
   const isValid = state === 'valid';
   const {icon, tone} = ticketLook(state, t);
   const keepIt = ticket.checkUrl ? 'keep' : 'keepWithoutCode';
@@ -56,7 +59,7 @@ export function TicketScreen({
       banner={<OfflineBanner />}
       footer={
         <>
-          {isValid && offer && (
+          {isValid && offer && isWide && (
             <Text variant="detail" color="muted" center>
               {t('parking.kiosk.notNotified')}
             </Text>
@@ -90,9 +93,11 @@ export function TicketScreen({
               `parking.kiosk.outcome.${isValid && !ticket.repeat ? 'new' : state}`,
             )}
           </Text>
-          <Text color="muted">
-            {t(`parking.kiosk.${isValid ? keepIt : 'askReception'}`)}
-          </Text>
+          {(isWide || !isValid) && (
+            <Text color="muted">
+              {t(`parking.kiosk.${isValid ? keepIt : 'askReception'}`)}
+            </Text>
+          )}
         </View>
       </Stack>
       <TicketCard ticket={ticket} state={state} now={now} />
