@@ -71,7 +71,7 @@ export function pushSender(services: Services): NoticeSender {
       _link,
       {signal},
     ) {
-      if (!database.isShared && !hub.staff.has(staffId)) {
+      if (!hub.staff.has(staffId) && (await database.isAlone())) {
         return failed('not_seen', 'The app is not open on any device.');
       }
       const seen = new AbortController();

@@ -6,17 +6,14 @@ import {LATE_REPLY_MS, REACHED_FROM} from '@reception/core/visits/states';
 import {sql, type SelectQueryBuilder} from 'kysely';
 import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
-import * as z from 'zod';
 import type {StaffCaller} from '../access/caller';
 import type {Db} from '../database/database';
-import {PAGE_SIZE, readCursor, toPage} from '../database/paging';
+import {newestFirst, toPage} from '../database/paging';
 import type {Tables} from '../database/tables';
 import {toStaffVisits} from './shapes';
 
 /** Two rounds of the longest time-out, each with its time for a late reply. */
 const LONGEST_LIFE_MS = 2 * HOUR_MS;
-
-const timeKey = z.coerce.number().int().min(0);
 
 interface Key {
   id: string;
@@ -62,16 +59,11 @@ function keysFrom(
 ): Promise<Key[]> {
   const time = sql.ref<number>(source.time);
   const id = sql.ref<string>(source.id);
-  let query = source.query
-    .select([time.as('createdAt'), id.as('id')])
-    .orderBy(time, 'desc')
-    .orderBy(id, 'desc')
-    .limit(PAGE_SIZE + 1);
-  if (after) {
-    query = query.where(
-      sql<boolean>`(${time}, ${id}) < (${sql.join(readCursor(after, timeKey))})`,
-    );
-  }
+  let query = newestFirst(
+    source.query.select([time.as('createdAt'), id.as('id')]),
+    source,
+    after,
+  );
   if (answerableAt !== undefined) {
     query = query
       .where(time, '>', answerableAt - LONGEST_LIFE_MS)
@@ -93,10 +85,10 @@ export async function listVisits(
       keysFrom(source, after, answerableAt),
     ),
   );
-  const newestFirst = <Row extends Key>(rows: Row[]): Row[] =>
+  const inOrder = <Row extends Key>(rows: Row[]): Row[] =>
     orderBy(rows, ['createdAt', 'id'], ['desc', 'desc']);
   const {items, next} = toPage(
-    newestFirst(uniqBy(found.flat(), 'id')),
+    inOrder(uniqBy(found.flat(), 'id')),
     ({createdAt}) => createdAt,
   );
   const rows =
@@ -111,5 +103,5 @@ export async function listVisits(
             items.map(({id}) => id),
           )
           .execute();
-  return {items: await toStaffVisits(db, newestFirst(rows)), next};
+  return {items: await toStaffVisits(db, inOrder(rows)), next};
 }

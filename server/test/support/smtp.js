@@ -52,6 +52,7 @@ export async function startSmtp({user, password} = {}) {
     },
     mails,
     refuseWith: (...codes) => refusals.push(...codes),
+    refusalsLeft: () => refusals.length,
     stop: () => new Promise((resolve) => server.close(resolve)),
   };
 }
