@@ -144,9 +144,13 @@ test('an open notice says when its visitor leaves, and the visit outlasts its ho
   await button(desk, 'Earlier visits').click();
   await expect(visitRow(desk)).toContainText(/Former employee.*Visitor left/);
   await expectAccessible(desk);
+
+  await button(desk, 'Inbox').click();
+  await expect(desk.getByText('Nobody is waiting')).toBeVisible();
+  await expect(desk).toHaveURL(`${office.url}/app/inbox`);
 });
 
-test('a push shows as a browser notification, which goes once the visit is answered', async ({
+test('a push shows as a browser notification, and a click on it opens the notice', async ({
   office,
   openStaff,
 }) => {
@@ -168,7 +172,19 @@ test('a push shows as a browser notification, which goes once the visit is answe
     .poll(async () => (await lastVisit(office)).deliveries)
     .toMatchObject([{channel: 'push', state: 'sent'}]);
 
-  await host.post(`/visits/${id}/reply`, {text: 'Coming'});
+  // No test can click the system's own notification, so its event is raised in the worker.
+  const [worker] = desk.context().serviceWorkers();
+  await worker.evaluate(async () => {
+    const [notification] = await self.registration.getNotifications();
+    self.dispatchEvent(
+      Object.assign(new Event('notificationclick'), {
+        notification: {data: notification.data, close() {}},
+        waitUntil: (work) => work.catch(() => {}),
+      }),
+    );
+  });
+  await expect(desk).toHaveURL(`${office.url}/app/inbox/${id}`);
+  await button(desk, 'On my way').click();
   await expect.poll(shown).toEqual([]);
 });
 

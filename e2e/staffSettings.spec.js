@@ -29,6 +29,13 @@ test('my presence and status reach the kiosk, and the status lapses at "until"',
 
   await phone.getByRole('radio', {name: 'Other'}).click();
   await phone.getByLabel('Text that visitors see').fill('At the dentist');
+  await phone.getByLabel('Until').pressSequentially('0101');
+  await button(phone, 'Save').click();
+  await expect(phone.getByText('Fill in every part')).toBeVisible();
+  await button(phone, 'Clear').click();
+  expect(
+    await phone.getByLabel('Until').evaluate(({validity}) => validity.valid),
+  ).toBe(true);
   await phone.getByLabel('Until').fill('2027-01-06T10:30');
   await expectAccessible(phone);
   await button(phone, 'Save').click();
@@ -58,6 +65,8 @@ test('a receptionist finds a colleague and sets their status', async ({
   await expect(desk.getByTestId('colleague-row')).toHaveCount(1);
   await expectAccessible(desk);
   await desk.getByTestId('colleague-row').click();
+  await expect(desk.getByRole('heading', {name: 'Åsa Öberg'})).toBeVisible();
+  await desk.reload();
   await desk.getByRole('radio', {name: 'On holiday'}).click();
 
   await button(desk, 'Back').click();
@@ -66,7 +75,9 @@ test('a receptionist finds a colleague and sets their status', async ({
   await expect(desk.getByText('Saved')).toBeVisible();
   await button(desk, 'Back').click();
 
-  await expect(desk.getByTestId('colleague-row')).toContainText('On holiday');
+  await expect(
+    desk.getByTestId('colleague-row').filter({hasText: 'Åsa'}),
+  ).toContainText('On holiday');
   expect((await office.admin.get(`/staff/${colleague.id}`)).status).toBe(
     'holiday',
   );

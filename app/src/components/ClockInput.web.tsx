@@ -1,9 +1,16 @@
-import {useState, type CSSProperties, type ReactElement} from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type CSSProperties,
+  type ReactElement,
+  type SyntheticEvent,
+} from 'react';
 import {View} from 'react-native';
 import {theme} from 'theme/theme';
 import {useScale} from './scale';
 import {useInputBox} from './useInputBox';
-import type {ClockInputProps} from './wallClock';
+import {INCOMPLETE, type ClockInputProps} from './wallClock';
 
 const BARE: CSSProperties = {
   flex: 1,
@@ -27,6 +34,24 @@ export function ClockInput({
 }: ClockInputProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const {font} = useScale();
+  const input = useRef<HTMLInputElement>(null);
+
+  // Half-typed parts are no value to React, so it would not clear them.
+  useEffect(() => {
+    if (value === null && input.current?.validity.badInput) {
+      input.current.value = '';
+    }
+  }, [value]);
+
+  function report({currentTarget}: SyntheticEvent<HTMLInputElement>): void {
+    const typed = currentTarget.validity.badInput
+      ? INCOMPLETE
+      : currentTarget.value || null;
+    if (typed !== value) {
+      onChange(typed);
+    }
+  }
+
   return (
     <View style={useInputBox({focused, invalid})}>
       <input
@@ -35,8 +60,11 @@ export function ClockInput({
         aria-label={label}
         aria-invalid={invalid}
         data-testid={testID}
-        value={value ?? ''}
-        onChange={({target}) => onChange(target.value || null)}
+        ref={input}
+        value={value === INCOMPLETE ? '' : (value ?? '')}
+        onChange={report}
+        // No change is reported until every part is filled in.
+        onKeyUp={report}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={{...BARE, fontSize: font.body}}

@@ -3,11 +3,14 @@ import {inZone, type Time} from '@reception/core/time/zones';
 import type {ReactElement} from 'react';
 import {ClockField} from './ClockField';
 import type {InputProps} from './Field';
-import {CLOCK_FORMATS} from './wallClock';
+import {CLOCK_FORMATS, INCOMPLETE} from './wallClock';
 
 interface Props extends InputProps<string | null> {
   timezone: string;
 }
+
+const isWhole = (time?: string | null): time is string =>
+  Boolean(time) && time !== INCOMPLETE;
 
 /** Its value is an ISO time, shown and chosen on the given zone's clock. */
 export function DateTimeField({
@@ -23,9 +26,11 @@ export function DateTimeField({
       {...rest}
       mode="datetime"
       start={onTheClock(Date.now() + HOUR_MS)}
-      value={value ? onTheClock(value) : null}
+      value={isWhole(value) ? onTheClock(value) : value}
       onChange={(reading) =>
-        onChange(reading && inZone(reading, timezone).toISOString())
+        onChange(
+          isWhole(reading) ? inZone(reading, timezone).toISOString() : reading,
+        )
       }
     />
   );

@@ -15,7 +15,7 @@ interface Props<Item> {
   keyOf?: (item: Item) => string;
   loading?: boolean;
   error?: string | null;
-  empty: StateMessageProps;
+  empty: StateMessageProps | undefined;
   onRefresh: () => void;
   onEndReached?: () => void;
   header?: ReactNode;
@@ -67,7 +67,7 @@ export function PagedList<Item>({
         loading || error ? (
           <NotLoaded error={loading ? null : error} onRetry={onRefresh} />
         ) : (
-          <StateMessage {...empty} />
+          empty && <StateMessage {...empty} />
         )
       }
       ListFooterComponent={

@@ -1,5 +1,6 @@
 import type {TFunction} from 'i18next';
 import type * as z from 'zod';
+import {INCOMPLETE} from 'components/wallClock';
 
 type Issue = z.core.$ZodIssue;
 
@@ -57,6 +58,9 @@ export function describeIssue(issue: Issue, t: TFunction): string {
     case 'too_big':
       return tooBig(issue, t);
     case 'invalid_format':
+      if (issue.input === INCOMPLETE) {
+        return t('common.problem.incomplete');
+      }
       return t(
         issue.format === 'email'
           ? 'common.problem.email'

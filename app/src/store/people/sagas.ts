@@ -15,6 +15,8 @@ export type Presence = z.infer<typeof presence>;
 export const setPresence = createRequest<{id: string} & Partial<Presence>>(
   'people/setPresence',
 );
+/** Brings someone into the list, whatever page they are on. */
+export const fetchColleague = createRequest<string>('people/fetchColleague');
 export const setMyLanguage = createRequest<Language>('people/setMyLanguage');
 
 /** Those whose status a receptionist may set. */
@@ -42,6 +44,11 @@ export function* peopleSaga(): SagaGenerator<void> {
     if (id === me.id) {
       yield* put(meReceived({...me, ...person}));
     }
+  });
+  yield* serve(fetchColleague, function* (id) {
+    yield* put(
+      colleagueList.added(yield* callApi(staffApi.get, {params: {id}})),
+    );
   });
   yield* serve(setMyLanguage, function* (language) {
     yield* put(

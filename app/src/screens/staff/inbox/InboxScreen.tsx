@@ -41,6 +41,7 @@ export function InboxScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const now = useNow(DROP_OLD_EVERY_MS);
   const visits = useAppSelector(selectUnanswered);
+  const offline = useAppSelector(selectOffline);
   const openNotice = useOpenNotice();
 
   useFocusEffect(
@@ -57,11 +58,16 @@ export function InboxScreen(): ReactElement {
         header={useBanner()}
         items={visits.filter((visit) => isAnswerable(visit, now))}
         renderItem={(visit) => <VisitRow visit={visit} onOpen={openNotice} />}
-        empty={{
-          icon: 'door-open',
-          title: t('staff.inbox.empty'),
-          hint: t('staff.inbox.emptyHint'),
-        }}
+        // Without a connection we cannot know that nobody is waiting.
+        empty={
+          offline
+            ? undefined
+            : {
+                icon: 'door-open',
+                title: t('staff.inbox.empty'),
+                hint: t('staff.inbox.emptyHint'),
+              }
+        }
       />
     </Page>
   );

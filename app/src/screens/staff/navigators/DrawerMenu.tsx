@@ -2,7 +2,7 @@ import {
   useDrawerStatus,
   type DrawerContentComponentProps,
 } from '@react-navigation/drawer';
-import {StackActions} from '@react-navigation/native';
+
 import {Fragment, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -13,6 +13,7 @@ import {useIsWide} from 'components/useIsWide';
 import {useRequest} from 'store/requests';
 import {signOut} from 'store/session/requests';
 import {theme} from 'theme/theme';
+import type {DrawerEntry} from './drawerEntry';
 import type {DrawerGroup} from './drawerGroups';
 import {DrawerLink} from './DrawerLink';
 import {DrawerProfile} from './DrawerProfile';
@@ -54,14 +55,11 @@ export function DrawerMenu({groups, state, navigation}: Props): ReactElement {
   const isOpen = useDrawerStatus() === 'open';
   const current = state.routes[state.index]?.name;
 
-  function open(name: string): void {
-    // A second tap leads back to the top of that item's stack.
-    const stack =
-      name === current ? state.routes[state.index]?.state : undefined;
-    if (stack?.index) {
-      navigation.dispatch({...StackActions.popToTop(), target: stack.key});
-    }
-    navigation.navigate(name);
+  function open({name, screens = {}}: DrawerEntry): void {
+    // An item keeps its place until it is tapped again, but the inbox always shows who is waiting.
+    const toTop = name === current || name === INBOX_ENTRY.name;
+    const [screen] = Object.keys(screens);
+    navigation.navigate(name, toTop ? {screen, pop: true} : undefined);
     navigation.closeDrawer();
   }
 
@@ -83,14 +81,14 @@ export function DrawerMenu({groups, state, navigation}: Props): ReactElement {
                 {t(titleKey)}
               </Text>
             )}
-            {entries.map(({name, icon, titleKey: labelKey}) => (
+            {entries.map((entry) => (
               <DrawerLink
-                key={name}
-                icon={icon}
-                label={t(labelKey)}
-                selected={name === current}
-                badge={name === INBOX_ENTRY.name && <WaitingBadge />}
-                onPress={() => open(name)}
+                key={entry.name}
+                icon={entry.icon}
+                label={t(entry.titleKey)}
+                selected={entry.name === current}
+                badge={entry.name === INBOX_ENTRY.name && <WaitingBadge />}
+                onPress={() => open(entry)}
               />
             ))}
           </Fragment>
