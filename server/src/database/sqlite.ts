@@ -1,4 +1,4 @@
-import {closeSync, openSync} from 'node:fs';
+import {existsSync, writeFileSync} from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -34,9 +34,20 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+/** SQLite gives its journal files the mode of the main one. */
+function openPrivately(
+  path: string,
+  options?: Sqlite.Options,
+): Sqlite.Database {
+  if (path !== IN_MEMORY && !existsSync(path)) {
+    writeFileSync(path, '', {flag: 'a', mode: 0o600});
+  }
+  return new Sqlite(path, options);
+}
+
 /** The system drops this lock when its process ends, however that happens. */
 export function lockBeside(path: string): Sqlite.Database {
-  const lock = new Sqlite(`${path}.lock`, {timeout: 0});
+  const lock = openPrivately(`${path}.lock`, {timeout: 0});
   try {
     lock.pragma('journal_mode = memory');
     return lock.exec('begin exclusive');
@@ -49,11 +60,7 @@ export function lockBeside(path: string): Sqlite.Database {
 }
 
 export function openSqlite(path: string, log: Logger): Database {
-  if (path !== IN_MEMORY) {
-    // SQLite gives its journal files the mode of the main one.
-    closeSync(openSync(path, 'a', 0o600));
-  }
-  const file = new Sqlite(path);
+  const file = openPrivately(path);
   file.pragma('journal_mode = wal');
   file.pragma('synchronous = full');
   file.pragma('foreign_keys = on');
