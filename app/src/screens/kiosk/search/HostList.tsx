@@ -1,14 +1,7 @@
 import type {DirectoryEntry} from '@reception/core/api/directory';
 import {readQuery} from '@reception/core/directory/query';
 import {Card} from 'components/Card';
-import {
-  type ReactElement,
-  useCallback,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import {type ReactElement, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {HostRow} from 'screens/kiosk/search/HostRow';
@@ -16,8 +9,8 @@ import {MatchCount} from 'screens/kiosk/search/MatchCount';
 import {NoHosts} from 'screens/kiosk/search/NoHosts';
 import {useHostSearch} from 'store/directory/hooks';
 
-const PAGE_SIZE = 50;
 const USUAL_ROW_HEIGHT = 100;
+const AT_TOP = {limit: 50, hasScrolled: false};
 
 // A keystroke then refills the rows on screen, which is quicker than making new ones.
 const byPlace = (_: DirectoryEntry, index: number): string => String(index);
@@ -35,20 +28,15 @@ export function HostList({
   onContactReception,
 }: HostListProps): ReactElement {
   const {t} = useTranslation();
-  const [scrolled, setScrolled] = useState({query, limit: PAGE_SIZE});
-  const limit = scrolled.query === query ? scrolled.limit : PAGE_SIZE;
+  const {height} = useWindowDimensions();
+  const [view, setView] = useState({...AT_TOP, query, listKey: 0});
+  const {limit, hasScrolled, listKey} = view;
+  if (view.query !== query && hasScrolled) {
+    // A new list starts at the best match, and forgets the old rows' heights.
+    setView({...AT_TOP, query, listKey: listKey + 1});
+  }
   const matches = useHostSearch(query, limit);
   const readings = useMemo(() => readQuery(query), [query]);
-
-  const list = useRef<FlatList<DirectoryEntry>>(null);
-  const hasScrolled = useRef(false);
-  useLayoutEffect(() => {
-    // In a browser even a scroll to where it is forces a layout.
-    if (hasScrolled.current) {
-      list.current?.scrollToOffset({offset: 0, animated: false});
-    }
-  }, [query]);
-  const {height} = useWindowDimensions();
 
   const renderItem = useCallback(
     ({item}: {item: DirectoryEntry}) => (
@@ -63,20 +51,23 @@ export function HostList({
       <Card flush style={styles.card}>
         {matches?.people.length ? (
           <FlatList
-            ref={list}
+            key={listKey}
             aria-label={t('search.results')}
             role="group"
             data={matches.people}
-            renderItem={renderItem}
-            onEndReached={() =>
-              matches.more && setScrolled({query, limit: limit * 2})
-            }
             keyExtractor={byPlace}
-            onScroll={({nativeEvent}) =>
-              (hasScrolled.current = nativeEvent.contentOffset.y > 0)
-            }
+            renderItem={renderItem}
             initialNumToRender={Math.ceil(height / USUAL_ROW_HEIGHT)}
-            windowSize={2}
+            // Rows out of sight slow typing down, and are needed only for scrolling.
+            windowSize={hasScrolled ? 7 : 2}
+            onScroll={() =>
+              hasScrolled || setView({...view, query, hasScrolled: true})
+            }
+            onEndReached={() =>
+              matches.more &&
+              setView({query, listKey, hasScrolled: true, limit: limit * 2})
+            }
+            onEndReachedThreshold={2}
             keyboardShouldPersistTaps="handled"
           />
         ) : (
