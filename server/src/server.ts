@@ -6,6 +6,7 @@ import {migrate} from './database/migrate';
 import {ensureServerState} from './database/serverState';
 import {keepHouse} from './housekeeping';
 import {createApp} from './http/createApp';
+import {drainOnClose} from './http/drain';
 import {serveWebApp} from './http/webApp';
 import {feedConfig} from './kiosks/config';
 import {trackPresence} from './kiosks/presence';
@@ -94,6 +95,7 @@ export async function startServer(parts: Parts): Promise<Server> {
   const app = await createApp(services);
   await parts.prepare?.(app, services);
   await socketRoute(app, services);
+  drainOnClose(app);
   ROUTES.forEach((addRoutes) => addRoutes(app, services));
   testNoticeRoute(app, services, senders);
   if (parts.webRoot) {

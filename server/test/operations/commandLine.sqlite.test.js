@@ -1,4 +1,6 @@
+import {once} from 'node:events';
 import {readdir, stat, writeFile} from 'node:fs/promises';
+import {connect} from 'node:net';
 import {join} from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {expect, onTestFinished, test} from 'vitest';
@@ -129,6 +131,12 @@ test('SIGTERM lets a notice under way finish, and exits cleanly', async () => {
   const socket = await kiosk.connect();
   const visit = await kiosk.visit(await office.addStaff());
   await expect.poll(() => accept).toBeDefined();
+
+  // As a browser does ahead of need: connected, with no request.
+  await once(
+    connect(new URL(office.url).port, '127.0.0.1').on('error', () => {}),
+    'connect',
+  );
 
   const exit = office.stop();
   await socket.closed;
