@@ -19,7 +19,7 @@ test('check 1: from an empty organisation, a freshly paired kiosk finds the firs
   const admin = adminOn(await openDevice());
   await admin.page.goto(`${office.url}/app/setup?token=${SETUP_TOKEN}`);
   await admin.fill({
-    'Organisation name': 'Acme',
+    "Organisation's name": 'Acme',
     'First name': 'Ada',
     'Last name': 'Admin',
     'E-mail': 'ada@example.com',

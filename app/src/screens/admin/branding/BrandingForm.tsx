@@ -32,8 +32,8 @@ function Fields({record}: {record: SubCompany}): ReactElement {
   const [lastEdited, setLastEdited] = useState(defaultLanguage);
 
   return (
-    <RecordPage form={form}>
-      <Card title={record.name}>
+    <RecordPage form={form} name={record.name}>
+      <Card>
         <KioskPreview
           name={record.name}
           logoUrl={form.values.logoUrl}

@@ -1,7 +1,14 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {ConfirmSheet} from 'components/ConfirmSheet';
+import {Stack} from 'components/Stack';
+import {useAdminNavigation} from '../navigators/routes';
 import {FormPage, type FormPageProps} from './FormPage';
 import type {RecordForm} from './useRecordForm';
 
@@ -11,19 +18,32 @@ interface Props {
       RecordForm<object, object>,
       'hasUnsavedChanges' | 'remove' | 'removing'
     >;
-  /** Offers Delete, and says what deleting means. */
-  removal?: {name: string; consequence: string} | null;
+  /** The saved record's name, which heads the page. A new record has none. */
+  name?: string;
+  /** What deleting it means. Without this it cannot be deleted here. */
+  deleting?: string;
   children: ReactNode;
 }
 
-export function RecordPage({form, removal, children}: Props): ReactElement {
+export function RecordPage({
+  form,
+  name,
+  deleting,
+  children,
+}: Props): ReactElement {
   const {t} = useTranslation();
+  const navigation = useAdminNavigation();
   const [asking, setAsking] = useState(false);
+  useLayoutEffect(() => {
+    if (name) {
+      navigation.setOptions({title: name});
+    }
+  }, [navigation, name]);
   return (
     <FormPage form={form} hasUnsavedChanges={form.hasUnsavedChanges}>
       {children}
-      {removal && (
-        <>
+      {name && deleting ? (
+        <Stack row>
           <Button
             kind="outline"
             icon="delete-outline"
@@ -33,15 +53,15 @@ export function RecordPage({form, removal, children}: Props): ReactElement {
           <ConfirmSheet
             danger
             visible={asking}
-            title={t('admin.askDelete', {name: removal.name})}
-            message={removal.consequence}
+            title={t('admin.askDelete', {name})}
+            message={deleting}
             confirmLabel={t('common.delete')}
             busy={form.removing}
             onCancel={() => setAsking(false)}
             onConfirm={() => void form.remove().then(() => setAsking(false))}
           />
-        </>
-      )}
+        </Stack>
+      ) : null}
     </FormPage>
   );
 }

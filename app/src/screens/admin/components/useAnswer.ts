@@ -12,7 +12,7 @@ export interface Answer<Value> {
   replace: (value: Value) => void;
 }
 
-/** Asks whenever the screen comes into view or the payload changes. Only the latest answer counts. */
+/** Asks whenever the screen comes into view or the payload changes. An answer never undoes a later one. */
 export function useAnswer<Payload, Value>(
   request: Request<Payload, Value>,
   payload: Payload,
@@ -21,12 +21,13 @@ export function useAnswer<Payload, Value>(
   const [send] = useRequest(request);
   const [good, setGood] = useState<{payload: Payload; value: Value}>();
   const [error, setError] = useState<ApiErrorCode | null>(null);
-  const latest = useRef(0);
+  const turns = useRef({asked: 0, answered: 0});
 
   const reload = useCallback(() => {
-    const turn = ++latest.current;
+    const turn = ++turns.current.asked;
     void send(payload).then((outcome) => {
-      if (turn === latest.current) {
+      if (turn > turns.current.answered) {
+        turns.current.answered = turn;
         setError(outcome.ok ? null : outcome.error.code);
         if (outcome.ok) {
           setGood({payload, value: outcome.value});
@@ -41,7 +42,7 @@ export function useAnswer<Payload, Value>(
     error: error ? t(`errors.${error}`) : undefined,
     reload,
     replace(value) {
-      latest.current += 1;
+      turns.current.answered = turns.current.asked;
       setGood({payload, value});
     },
   };

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import type {DefaultValues, FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type * as z from 'zod';
@@ -19,6 +19,8 @@ interface Options<Input, Output, Saved> {
   /** What the server holds, if anything. Fields that equal it are not sent, so another admin's changes stay. */
   stored: Saved | null;
   send: (values: Partial<NoInfer<Output>>) => Promise<Outcome<Saved>>;
+  /** A last question before valid changes are sent. */
+  approve?: (changes: Partial<NoInfer<Output>>) => Promise<boolean>;
   onSaved: (saved: Saved) => void;
 }
 
@@ -40,6 +42,7 @@ export function useSavedForm<
   initial,
   stored,
   send,
+  approve = async () => true,
   onSaved,
 }: Options<Input, Output, Saved>): SavedForm<Input, Output> {
   const {t} = useTranslation();
@@ -49,11 +52,23 @@ export function useSavedForm<
   const [saving, setSaving] = useState(false);
   const form = useSchemaForm(schema, initial, refusal);
 
+  // An untouched form follows what the server holds.
+  const follow = useEffectEvent(() => {
+    if (!form.isDirty && !isEqual(stored, baseline)) {
+      setBaseline(stored);
+      form.reset(initial as Input);
+    }
+  });
+  useEffect(() => follow(), [stored]);
+
   const save = form.submit(async (values) => {
     const changes = pickBy(
       values,
       (value, key) => !isEqual(value, baseline?.[key as keyof Saved]),
     );
+    if (saving || !(await approve(changes))) {
+      return;
+    }
     setRefusal(null);
     setSaving(true);
     const outcome = await send(changes);

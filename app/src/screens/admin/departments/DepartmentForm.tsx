@@ -30,14 +30,14 @@ function Fields({record}: {record: Department | null}): ReactElement {
   return (
     <RecordPage
       form={form}
-      removal={
-        record && {
-          name: record.name,
-          consequence: t('admin.departments.deleting'),
-        }
-      }>
+      name={record?.name}
+      deleting={t('admin.departments.deleting')}>
       <Card>
-        <TextField label={t('admin.name')} {...form.field('name')} />
+        <TextField
+          label={t('admin.name')}
+          onSubmitEditing={form.save}
+          {...form.field('name')}
+        />
         {record ? (
           <Field label={t('admin.subCompanies.one')}>
             <Text>{subCompanies.get(record.subCompanyId)?.name}</Text>

@@ -47,9 +47,8 @@ function Fields({record, children}: Props): ReactElement {
   return (
     <RecordPage
       form={form}
-      removal={
-        record && {name: record.name, consequence: t('admin.kiosks.deleting')}
-      }>
+      name={record?.name}
+      deleting={t('admin.kiosks.deleting')}>
       {children}
       <Card>
         <TextField

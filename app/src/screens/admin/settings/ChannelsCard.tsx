@@ -42,6 +42,19 @@ function chipFor(
     : {label: t('admin.channels.failed'), tone: 'danger', icon: 'close'};
 }
 
+/** What an outside server said helps to put it right, though it is in English. */
+function causeOf({reason, error}: ChannelOutcome, t: TFunction): string | null {
+  if (reason === 'not_seen') {
+    return t('admin.channels.notShown');
+  }
+  return (
+    reason &&
+    [t(`common.failureReason.${reason}`), reason !== 'no_address' && error]
+      .filter(Boolean)
+      .join('\n')
+  );
+}
+
 export function ChannelsCard(): ReactElement {
   const {t} = useTranslation();
   const {padding} = useScale();
@@ -68,12 +81,8 @@ export function ChannelsCard(): ReactElement {
             title={t(`common.channel.${name}`)}
             avatar={{name, icon: ICONS[name]}}
             chip={chipFor(configured[name], outcome, t)}
-            accent={
-              outcome?.reason && t(`common.failureReason.${outcome.reason}`)
-            }
-            detail={
-              configured[name] ? outcome?.error : t('admin.channels.howToSetUp')
-            }
+            detail={configured[name] ? null : t('admin.channels.howToSetUp')}
+            accent={outcome && causeOf(outcome, t)}
           />
         );
       })}

@@ -24,6 +24,7 @@ import {languageOptions} from '../components/languageOptions';
 import {PlainHttpNote} from '../components/PlainHttpNote';
 import {useSavedForm, type SavedForm} from '../components/useSavedForm';
 import {ChannelsCard} from './ChannelsCard';
+import {useErasureQuestion} from './useErasureQuestion';
 
 const HALF_A_NIGHT = {problem: 'admin.settings.nightNeedsBoth'};
 
@@ -129,11 +130,13 @@ export function Settings(): ReactElement {
   const {t} = useTranslation();
   const stored = useAppSelector(selectOffice).organisation;
   const [send] = useRequest(saveSettings);
+  const erasure = useErasureQuestion(stored.eraseAfterDays);
   const form: Props['form'] = useSavedForm({
     schema,
     initial: stored,
     stored,
     send,
+    approve: ({eraseAfterDays}) => erasure.ask(eraseAfterDays),
     onSaved: (saved) => form.reset(saved),
   });
   return (
@@ -149,6 +152,7 @@ export function Settings(): ReactElement {
         />
       </Card>
       <ChannelsCard />
+      {erasure.sheet}
     </FormPage>
   );
 }

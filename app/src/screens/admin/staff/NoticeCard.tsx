@@ -14,11 +14,16 @@ import {FieldRow} from '../components/FieldRow';
 import {languageOptions} from '../components/languageOptions';
 import type {PersonForm} from './personSchema';
 
+interface Props {
+  form: PersonForm;
+  hasAccount: boolean;
+}
+
 /** How a person is told of a visitor, and why a chosen channel would not work. */
-export function NoticeCard({form}: {form: PersonForm}): ReactElement {
+export function NoticeCard({form, hasAccount}: Props): ReactElement {
   const {t} = useTranslation();
   const {configured} = useAppSelector(selectOffice).overview;
-  const {channels, phone, email} = form.values;
+  const {channels, phone, email, role} = form.values;
   const addresses = {
     phone: phone?.trim() || null,
     email: email?.trim() || null,
@@ -33,9 +38,15 @@ export function NoticeCard({form}: {form: PersonForm}): ReactElement {
           : t('admin.staff.needsPhone', words),
       ];
     }
+    if (chosen === 'push' && !hasAccount) {
+      return [t('admin.staff.needsAccount')];
+    }
     return configured[chosen] ? [] : [t('admin.staff.needsServer', words)];
   }
-  const obstacles = channels.flatMap(obstacle);
+  const obstacles =
+    role === 'receptionist' && channels.length === 0
+      ? [t('admin.staff.receptionistNeedsChannel')]
+      : channels.flatMap(obstacle);
 
   return (
     <Card title={t('admin.staff.notices')}>

@@ -117,16 +117,12 @@ function Fields({record}: {record: Staff | null}): ReactElement {
   return (
     <RecordPage
       form={form}
-      removal={
-        record && {
-          name: fullName(record),
-          consequence: t('admin.staff.deleting'),
-        }
-      }>
+      name={record ? fullName(record) : undefined}
+      deleting={t('admin.staff.deleting')}>
       <NameCard form={form} />
       <PlaceCard form={form} isNew={!record} />
-      <NoticeCard form={form} />
       <RoleCard form={form} />
+      <NoticeCard form={form} hasAccount={Boolean(record?.authUserId)} />
       {record && <AccountCard person={record} typedEmail={form.values.email} />}
     </RecordPage>
   );

@@ -18,7 +18,7 @@ import {ListRow} from 'components/ListRow';
 import {PagedList} from 'components/PagedList';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
-import {selectOffice} from 'store/admin/selectors';
+import {selectOffice, selectSubCompaniesById} from 'store/admin/selectors';
 import {useAppSelector} from 'store/hooks';
 import {useAdminNavigation} from '../navigators/routes';
 
@@ -67,17 +67,20 @@ function Accepted({person}: {person: ImportedRow}): ReactElement {
 
 interface Props {
   fileName: string;
+  subCompanyId: string;
   report: ImportReport;
   onChooseAnother: () => void;
 }
 
 export function ImportPreview({
   fileName,
+  subCompanyId,
   report,
   onChooseAnother,
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {country} = useAppSelector(selectOffice).organisation;
+  const subCompany = useAppSelector(selectSubCompaniesById).get(subCompanyId);
   const {skipped, newDepartments} = report;
   const groups: Partial<Record<Group, Row[]>> = useMemo(
     () => ({
@@ -104,7 +107,7 @@ export function ImportPreview({
           />
         </Stack>
         <Choice
-          label={t('staffImport.preview')}
+          label={t('staffImport.preview', {name: subCompany?.name})}
           options={present.map((value) => ({
             value,
             label: t(`staffImport.group.${value}`, {

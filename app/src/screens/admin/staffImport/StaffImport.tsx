@@ -1,5 +1,4 @@
 import {
-  MAX_IMPORT_ROWS,
   staffImportApi,
   type ImportReport,
 } from '@reception/core/api/staffImport';
@@ -109,7 +108,7 @@ export function StaffImport(): ReactElement {
           />
         </Card>
         <Card title={t('staffImport.theFile')}>
-          <Text>{t('staffImport.formats', {rows: MAX_IMPORT_ROWS})}</Text>
+          <Text>{t('staffImport.formats')}</Text>
           <Text>{t('staffImport.columns')}</Text>
           <Text color="muted">{t('staffImport.matching')}</Text>
         </Card>
@@ -143,6 +142,7 @@ export function StaffImport(): ReactElement {
       }>
       <ImportPreview
         fileName={reading.file.name}
+        subCompanyId={reading.subCompanyId}
         report={report}
         onChooseAnother={() => void preview()}
       />

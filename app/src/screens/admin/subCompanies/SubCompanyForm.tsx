@@ -35,12 +35,8 @@ function Fields({record}: {record: SubCompany | null}): ReactElement {
   return (
     <RecordPage
       form={form}
-      removal={
-        record && {
-          name: record.name,
-          consequence: t('admin.subCompanies.deleting'),
-        }
-      }>
+      name={record?.name}
+      deleting={t('admin.subCompanies.deleting')}>
       <Card>
         <TextField label={t('admin.name')} {...form.field('name')} />
       </Card>
