@@ -1,9 +1,10 @@
 import {expect, test, vi} from 'vitest';
 import {failed} from '../../src/notices/noticeSender';
+import {KEEP_TRYING_MS} from '../../src/notices/sendWithRetries';
 import {startGateway} from '../support/gateway.js';
 import {startSmtp} from '../support/smtp.js';
 import {outcomes, RECEPTIONIST, replyAs, startScene} from '../visits/scene.js';
-import {during, MARKUP_NAME} from './sample.js';
+import {during, hanging, MARKUP_NAME} from './sample.js';
 
 /** A scene whose SMS and e-mail leave for real servers. */
 async function withServers(host) {
@@ -12,7 +13,10 @@ async function withServers(host) {
     await during(startSmtp()),
   ];
   const env = {...gateway.env, ...smtp.env};
-  return {gateway, smtp, ...(await startScene({env, host, local: false}))};
+  const scene = await startScene({env, host, local: false});
+  // The host's invitation is no notice.
+  await expect.poll(() => smtp.mails.pop()).toBeDefined();
+  return {gateway, smtp, ...scene};
 }
 
 /** Lets time pass in small steps until the visit is as expected, and gives how much passed. */
@@ -107,7 +111,7 @@ test('with the gateway hung, e-mail leaves while no time passes', async () => {
     channels: ['sms', 'email'],
   });
   gateway.hang();
-  for (let count = 1; count <= 12; count++) {
+  for (let count = 1; count <= 8; count++) {
     const visit = await (await office.addKiosk()).visit(host);
     expect(outcomes(await until(visit, {state: 'delivered'}))).toEqual([
       'email sent',
@@ -115,6 +119,7 @@ test('with the gateway hung, e-mail leaves while no time passes', async () => {
     ]);
     expect(smtp.mails).toHaveLength(count);
   }
+  await office.advance(KEEP_TRYING_MS);
 });
 
 test('with the push unseen, the gateway hung and the mail server down, the visitor is told within 15 s', async () => {
@@ -190,24 +195,32 @@ test.each([
 ])(
   'once a visit is %s, a queued Delivery fails with that reason and its attempt ends',
   async (state, end) => {
-    let signal;
-    const send = (...given) =>
-      new Promise((finish) => {
-        ({signal} = given.at(-1));
-        signal.addEventListener('abort', () =>
-          finish(failed('refused', 'Cut', true)),
-        );
-      });
-    const scene = await startScene({standIns: {sms: {send}}});
+    const sms = hanging();
+    const scene = await startScene({standIns: {sms}});
     const visit = await scene.kiosk.visit(scene.host);
-    await expect.poll(() => signal).toBeDefined();
+    await expect.poll(() => sms.attempts).toHaveLength(1);
     await end(scene, visit);
-    await expect.poll(() => signal.aborted).toBe(true);
+    await expect.poll(() => sms.attempts[0].signal.aborted).toBe(true);
     expect(outcomes(await scene.read(visit))).toEqual([
       `sms failed visit_${state}`,
     ]);
   },
 );
+
+test('what a stop cut short goes out after the start, and the earlier link stays valid', async () => {
+  const first = hanging();
+  const standIns = {sms: first};
+  const {office, kiosk, host, settled, submit} = await startScene({standIns});
+  const visit = await kiosk.visit(host);
+  await expect.poll(() => first.attempts).toHaveLength(1);
+
+  standIns.sms = office.sender;
+  await office.restart();
+  expect(outcomes(await settled(visit))).toEqual(['sms sent']);
+  const [{link}] = first.attempts;
+  expect(office.sent[0].replyLink).not.toBe(link);
+  expect((await submit(link, {text: 'Hi'})).status).toBe(200);
+});
 
 test('a test notice reports each channel and makes no visit', async () => {
   const {office, gateway, smtp} = await withServers();

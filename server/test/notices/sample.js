@@ -1,6 +1,7 @@
 import {onTestFinished} from 'vitest';
 import {readSettings} from '../../src/lib/settings';
 import {createMailer} from '../../src/mail/mailer';
+import {failed} from '../../src/notices/noticeSender';
 import {connectChannels} from '../../src/notices/senders/connectChannels';
 
 export const LINK = 'https://reception.example.com/r/Zk3mQ9xLp2Vt7RbN4cYw8H';
@@ -71,4 +72,17 @@ export function senders(env, {clock, log} = {}) {
         },
       ),
   };
+}
+
+/** A sender that never finishes until it is aborted. */
+export function hanging() {
+  const attempts = [];
+  const send = (_channel, _staff, _visit, link, {signal}) =>
+    new Promise((finish) => {
+      attempts.push({link, signal});
+      signal.addEventListener('abort', () =>
+        finish(failed('no_answer', 'Cut')),
+      );
+    });
+  return {attempts, send};
 }
