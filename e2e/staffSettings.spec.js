@@ -83,6 +83,31 @@ test('a receptionist finds a colleague and sets their status', async ({
   );
 });
 
+test('a long list scrolls on through its pages', async ({
+  office,
+  openStaff,
+}) => {
+  for (let number = 100; number < 220; number++) {
+    await office.addStaff({firstName: 'Person', lastName: String(number)});
+  }
+  const desk = await openStaff(
+    office,
+    await office.addUser({role: 'receptionist'}),
+  );
+  await button(desk, 'Staff status').click();
+  await desk.getByTestId('colleague-row').first().hover();
+
+  await expect
+    .poll(
+      async () => {
+        await desk.mouse.wheel(0, 2000);
+        return desk.getByText('Person 219').count();
+      },
+      {intervals: [100], timeout: 60_000},
+    )
+    .toBe(1);
+});
+
 test('my quick replies are added, translated, moved and deleted, up to ten', async ({
   office,
   openStaff,

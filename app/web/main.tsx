@@ -1,7 +1,12 @@
 import './noEval';
 import './spaceKey';
-import {AppRegistry, type RootTag} from 'react-native';
+import {AppRegistry, InteractionManager, type RootTag} from 'react-native';
 import {App} from '../src/App';
+
+const FRAME_MS = 16;
+
+// Without a deadline, lists wait for an idle callback, which Chromium can withhold for good.
+InteractionManager.setDeadline(FRAME_MS);
 
 AppRegistry.registerComponent('App', () => App);
 AppRegistry.runApplication('App', {

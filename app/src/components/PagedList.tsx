@@ -77,6 +77,7 @@ export function PagedList<Item>({
       onEndReached={
         hasItems && !loading && !error ? () => onEndReached?.() : undefined
       }
+      onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={usePageColumn()}
     />
