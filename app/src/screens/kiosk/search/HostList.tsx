@@ -59,7 +59,7 @@ export function HostList({
             renderItem={renderItem}
             initialNumToRender={Math.ceil(height / USUAL_ROW_HEIGHT)}
             // Rows out of sight slow typing down, and are needed only for scrolling.
-            windowSize={hasScrolled ? 7 : 2}
+            windowSize={hasScrolled ? 5 : 2}
             onScroll={() =>
               hasScrolled || setView({...view, query, hasScrolled: true})
             }
