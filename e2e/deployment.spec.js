@@ -106,6 +106,8 @@ test('the whole loop works over plain HTTP, where browsers withhold some feature
   const admin = await openStaff(office, office.admin, {origin});
   await admin.reload();
   await expect(admin.getByText('Ada Admin').first()).toBeVisible();
+  await admin.goto(`${origin}/app/admin/settings`);
+  await expect(admin.getByText('This address uses plain HTTP')).toBeVisible();
 });
 
 test.describe('behind the nginx config in deploy/', () => {

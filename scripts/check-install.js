@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict';
 import * as fs from 'node:fs';
 import {tmpdir} from 'node:os';
-import {join} from 'node:path';
+import {delimiter, join} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {installDependencies} from './lib/dependencies.js';
 import {read, ROOT, run, runSteps, runTool} from './lib/run.js';
@@ -17,9 +17,9 @@ const env = {
       ([name]) => !/^npm_(package|lifecycle|config_local_prefix)/.test(name),
     ),
   ),
-  PATH: process.env.PATH.split(':')
+  PATH: process.env.PATH.split(delimiter)
     .filter((folder) => !folder.includes('node_modules'))
-    .join(':'),
+    .join(delimiter),
   CFLAGS: '-O0',
   CXXFLAGS: '-O0',
 };
@@ -37,34 +37,17 @@ async function tarball() {
 
 /** A repository of the files as they are now, committed or not. */
 async function gitUrl() {
-  const repository = join(work, 'repository');
-  const listed = await read('git', [
-    'ls-files',
-    '-z',
-    '--cached',
-    '--others',
-    '--exclude-standard',
-  ]);
-  for (const file of listed.split('\0')) {
-    if (file && fs.existsSync(join(ROOT, file))) {
-      fs.cpSync(join(ROOT, file), join(repository, file));
-    }
-  }
-  const author = [
-    '-c',
-    'user.name=Check',
-    '-c',
-    'user.email=check@example.com',
-  ];
-  for (const args of [
-    ['init'],
-    ['add', '.'],
-    ['commit', '--no-gpg-sign', '-m', 'Check'],
-  ]) {
-    await read('git', [...author, '-c', 'init.defaultBranch=main', ...args], {
-      cwd: repository,
-    });
-  }
+  const repository = join(work, 'repository.git');
+  await read('git', ['init', '--bare', '--initial-branch=main', repository]);
+  const git = (...args) =>
+    read('git', [
+      `--git-dir=${repository}`,
+      `--work-tree=${ROOT}`,
+      ...['-c', 'user.name=Check', '-c', 'user.email=check@example.com'],
+      ...args,
+    ]);
+  await git('add', '--all');
+  await git('commit', '--quiet', '--no-gpg-sign', '--message=Check');
   return `git+${pathToFileURL(repository)}`;
 }
 

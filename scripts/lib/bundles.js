@@ -75,11 +75,24 @@ export const buildServer = () =>
 
 export const buildWebApp = () =>
   buildIfChanged('web-app', ['app/src', 'app/web'], async () => {
-    await run('npm', ['run', 'build:web', '--global=false', '-w', 'app'], {
-      stdio: ['ignore', process.stderr, process.stderr],
-      // Vite would otherwise take a test runner's NODE_ENV, and ship React's development build.
-      env: {...process.env, NODE_ENV: 'production'},
-    });
+    await run(
+      'npm',
+      [
+        'run',
+        'build:web',
+        '--global=false',
+        '-w',
+        'app',
+        '--silent',
+        '--',
+        '--logLevel=warn',
+      ],
+      {
+        stdio: ['ignore', process.stderr, process.stderr],
+        // Vite would otherwise take a test runner's NODE_ENV, and ship React's development build.
+        env: {...process.env, NODE_ENV: 'production'},
+      },
+    );
     fs.rmSync(join(DIST, 'web'), {recursive: true, force: true});
     fs.renameSync(join(ROOT, 'app/dist'), join(DIST, 'web'));
   });
