@@ -69,7 +69,8 @@ export interface NoticeSender {
 /** A sender for each channel that has a server configured. */
 export interface Channels {
   senders: Partial<Record<Channel, NoticeSender>>;
-  close(): void;
+  /** Resolves once the calls' programs have exited and their files are gone. */
+  close(): Promise<void>;
 }
 
 export function failed(

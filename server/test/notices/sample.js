@@ -50,8 +50,8 @@ export function senders(env, {clock, log} = {}) {
   });
   const mailer = createMailer(settings);
   const channels = connectChannels(settings, mailer, log, clock);
-  onTestFinished(() => {
-    channels.close();
+  onTestFinished(async () => {
+    await channels.close();
     mailer?.close();
   });
   return {

@@ -26,9 +26,9 @@ export function connectChannels(
       ...(sms && {sms}),
       ...(call && {call}),
     },
-    close() {
+    async close() {
       sms?.close();
-      call?.close();
+      await call?.close();
     },
   };
 }

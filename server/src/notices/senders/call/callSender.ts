@@ -31,7 +31,7 @@ export function callSender(
   account: SipAccount,
   programs: CallPrograms,
   clock: Clock,
-): NoticeSender & {close(): void} {
+): NoticeSender & {close(): Promise<void>} {
   const onFreeLine = pLimit(MAX_CALLS_AT_ONCE);
   const phones = new Set<Softphone>();
 
@@ -86,7 +86,10 @@ export function callSender(
         }).catch(reject);
       });
     },
-    close: () => phones.forEach((phone) => phone.hangUp()),
+    async close() {
+      phones.forEach((phone) => phone.hangUp());
+      await Promise.allSettled([...phones].map(({gone}) => gone));
+    },
   };
 }
 
