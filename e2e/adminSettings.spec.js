@@ -1,8 +1,18 @@
 import {startGateway} from '../server/test/support/gateway.js';
 import {startSmtp} from '../server/test/support/smtp.js';
+import {chromiumOnPath} from '../scripts/lib/chromium.js';
 import {expectAccessible} from './support/accessibility.js';
-import {test} from './support/admin.js';
+import {adminOn, test} from './support/admin.js';
 import {expect} from './support/test.js';
+
+const LAN_NAME = 'reception.test';
+
+test.use({
+  launchOptions: {
+    executablePath: chromiumOnPath(),
+    args: [`--host-resolver-rules=MAP ${LAN_NAME} 127.0.0.1`],
+  },
+});
 
 const TIMEOUT = 'Seconds to wait for a reply';
 const KEEP_DAYS = "Days to keep visitors' names and plates";
@@ -102,4 +112,40 @@ test('a test notice reports what really happened on each channel', async ({
   } finally {
     await Promise.all([smtp.stop(), gateway.stop()]);
   }
+});
+
+test('an admin on plain HTTP, or with no SMS or e-mail, is told what that costs', async ({
+  startOffice,
+  openAdmin,
+}) => {
+  const office = await startOffice({local: false});
+  const origin = office.url.replace('127.0.0.1', LAN_NAME);
+  const admin = await openAdmin(office, 'First steps', {origin});
+  await expect(admin.text('neither SMS nor e-mail')).toBeVisible();
+  await expect(admin.text('Passwords travel unencrypted')).toBeVisible();
+
+  await admin.tab('Settings');
+  await expect(admin.text('Passwords travel unencrypted')).toBeVisible();
+});
+
+test('the admin screens close for one who is demoted or signs out, even over an unsaved form', async ({
+  office,
+  openStaff,
+  openAdmin,
+}) => {
+  const deputy = await office.addUser({role: 'admin'});
+  const demoted = adminOn(await openStaff(office, deputy));
+  await demoted.tab('Settings');
+  await demoted.fill({Name: 'Mine now'});
+  await office.admin.patch(`/staff/${deputy.id}`, {role: 'employee'});
+  await expect(demoted.button('Settings')).toBeHidden();
+  await expect(
+    demoted.page.getByRole('heading', {name: 'Inbox'}),
+  ).toBeVisible();
+
+  const admin = await openAdmin(office, 'Settings');
+  await admin.fill({Name: 'Unsaved'});
+  await admin.press('Sign out');
+  await admin.confirm('Sign out');
+  await expect(admin.page.locator('input[type=password]')).toBeVisible();
 });
