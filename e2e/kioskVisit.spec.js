@@ -35,7 +35,7 @@ test('check 3: a quick reply from the SMS link reaches the kiosk', async ({
   const phone = await openDevice({viewport: PHONE});
   await phone.goto(replyLink);
   await button(phone, 'Coming in 5 min').click();
-  await expect(kiosk.getByRole('status').getByTestId('reply-text')).toHaveText(
+  await expect(kiosk.getByRole('alert').getByTestId('reply-text')).toHaveText(
     'Coming in 5 min',
   );
   await expectAccessible(kiosk);
@@ -78,7 +78,7 @@ test('a host whom nothing can reach is reported, also after "Try reception"', as
   office.sender.fails = () => true;
   const kiosk = await openKiosk(office, {kiosk: {helpPhone: '08-465 004 00'}});
   await sendNotice(kiosk, 'anna');
-  const status = kiosk.getByRole('status');
+  const status = kiosk.getByRole('alert');
   await expect(status).toContainText(
     'Could not reach Anna Berg, please contact reception',
   );

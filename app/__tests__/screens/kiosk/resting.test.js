@@ -1,5 +1,6 @@
 import {kioskApi} from '@reception/core/api/kiosks';
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
 import {
   pairedKiosk,
   pass,
@@ -116,6 +117,31 @@ test("only an admin's sign-in ends kiosk mode, and it leaves nothing behind", as
   expect(server.openSockets).toEqual([]);
   const keys = await Promise.all(STORAGES.map((kept) => kept.getAllKeys()));
   expect(keys.flat()).toEqual(['serverAddress']);
+});
+
+test("Android's Back button closes the search, and never the app", async () => {
+  const listeners = new Set();
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_, listener) => {
+      listeners.add(listener);
+      return {remove: () => listeners.delete(listener)};
+    });
+  const pressBack = () =>
+    act(async () =>
+      expect([...listeners].reverse().some((take) => take())).toBe(true),
+    );
+  await openLobby();
+  await chooseHost();
+  await pressBack();
+  expect(screen.getByTestId('staff-row')).toBeOnTheScreen();
+  await pressBack();
+  expect(screen.getByText('Welcome to Northwind')).toBeOnTheScreen();
+  await pressBack();
+
+  await sendNotice();
+  await pressBack();
+  expect(screen.getByText('Notifying Anna Berg…')).toBeOnTheScreen();
 });
 
 test('a kiosk that an admin removes returns to pairing', async () => {

@@ -79,3 +79,20 @@ test('an invitation can be pasted as a whole link', async () => {
   ]);
   expect(screen.getByText(/link is too old/)).toBeOnTheScreen();
 });
+
+test('"Forgot password" asks for a link, and keeps the address if that fails', async () => {
+  server.on(accountApi.forgotPassword, refuse('too_many_attempts'));
+  await press('Continue');
+  await press(/Staff sign-in/);
+  await press('Forgot password');
+  await type('E-mail', 'Anna@example.com');
+  await press('Send link');
+  expect(screen.getByText(/Too many attempts/)).toBeOnTheScreen();
+
+  server.on(accountApi.forgotPassword, undefined);
+  await press('Send link');
+  expect(screen.getByText('Check your e-mail')).toBeOnTheScreen();
+  expect(server.calls(accountApi.forgotPassword)[1].body).toEqual({
+    email: 'anna@example.com',
+  });
+});

@@ -1,8 +1,8 @@
 import {pickText} from '@reception/core/text/languages';
-import {useIsWide} from 'components/useIsWide';
 import type {ReactElement} from 'react';
 import {useAppSelector} from 'store/hooks';
 import {selectKioskConfig, selectVisitorLanguage} from 'store/kiosk/selectors';
+import {useIsRoomy} from '../useIsRoomy';
 import {BrandGreeting} from './BrandGreeting';
 
 /** A kiosk with several sub-companies wears the first one's branding. */
@@ -12,7 +12,7 @@ export function Greeting(): ReactElement {
   const [brand] = subCompanies;
   return (
     <BrandGreeting
-      small={!useIsWide()}
+      small={!useIsRoomy()}
       name={brand?.name ?? organisation.name}
       logoUrl={brand?.logoUrl ?? null}
       welcome={pickText(

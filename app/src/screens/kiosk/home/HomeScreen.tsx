@@ -16,6 +16,7 @@ import {OfflineBanner} from '../components/OfflineBanner';
 import {useKioskNavigation} from '../navigators/routes';
 import {HostList} from '../search/HostList';
 import {HostSearchField} from '../search/HostSearchField';
+import {useBackButton} from '../useBackButton';
 import {Greeting} from './Greeting';
 import {LanguageRow} from './LanguageRow';
 import {Shortcuts} from './Shortcuts';
@@ -40,6 +41,7 @@ function Lobby(): ReactElement {
     Keyboard.dismiss();
     setQuery(null);
   };
+  useBackButton(close);
 
   return (
     <>

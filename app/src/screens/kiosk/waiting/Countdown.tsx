@@ -19,7 +19,7 @@ interface Props {
 }
 
 function minutesAndSeconds(ms: number): string {
-  const whole = Math.ceil(ms / SECOND_MS) * SECOND_MS;
+  const whole = Math.round(ms / SECOND_MS) * SECOND_MS;
   const seconds = String((whole % MINUTE_MS) / SECOND_MS).padStart(2, '0');
   return `${Math.floor(whole / MINUTE_MS)}:${seconds}`;
 }

@@ -1,28 +1,28 @@
 import {Icon} from 'components/Icon';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
-import {useIsWide} from 'components/useIsWide';
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useAppSelector} from 'store/hooks';
 import {selectKioskConfig} from 'store/kiosk/selectors';
 import {theme} from 'theme/theme';
+import {useIsRoomy} from '../useIsRoomy';
 import {describe, needsHelpPhone, type Situation} from './wording';
 
 /** Up to this many characters, a reply fits at the size that reads from two metres. */
 const SHORT_REPLY = 50;
 
 function Reply({text}: {text: string}): ReactElement {
-  const isWide = useIsWide();
+  const isRoomy = useIsRoomy();
   const isShort = text.length <= SHORT_REPLY;
   return (
-    <View style={[styles.bubble, isWide && styles.roomy]}>
+    <View style={[styles.bubble, isRoomy && styles.roomy]}>
       <Text
         testID="reply-text"
         center
-        variant={isWide || isShort ? 'display' : 'title'}
-        style={isWide && isShort && styles.largest}>
+        variant={isRoomy || isShort ? 'display' : 'title'}
+        style={isRoomy && isShort && styles.largest}>
         {text}
       </Text>
     </View>
@@ -55,12 +55,12 @@ export function Message({situation}: {situation: Situation}): ReactElement {
   const help =
     phone && needsHelpPhone(situation) ? t('kiosk.helpPhone', {phone}) : null;
 
-  // A browser reads out the status region by itself. Phones have to be asked.
+  // A browser reads out an alert by itself. Phones have to be asked.
   const spoken = [title, replyText, help].filter(Boolean).join('. ');
   useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
 
   return (
-    <Stack center role="status" style={styles.message}>
+    <Stack center role="alert" style={styles.message}>
       <Text
         role="heading"
         aria-level={2}

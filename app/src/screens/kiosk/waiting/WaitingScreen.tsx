@@ -2,6 +2,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {SECOND_MS} from '@reception/core/time/durations';
 import {Card} from 'components/Card';
 import {KioskFrame} from 'layouts/KioskFrame';
+import noop from 'lodash/noop';
 import {type ReactElement, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -11,6 +12,7 @@ import {phaseOf} from 'store/visit/phase';
 import {selectCurrentVisit} from 'store/visit/selectors';
 import {waitingViewChanged} from 'store/visit/slice';
 import {OfflineBanner} from '../components/OfflineBanner';
+import {useBackButton} from '../useBackButton';
 import {Actions} from './Actions';
 import {Emblem} from './Emblem';
 import {Message} from './Message';
@@ -22,6 +24,8 @@ export function WaitingScreen(): ReactElement | null {
   const offline = useAppSelector(selectOffline);
   const now = useNow(SECOND_MS);
 
+  // Leaving takes one of the buttons, so that a stray press cancels nothing.
+  useBackButton(noop);
   useFocusEffect(
     useCallback(() => {
       dispatch(waitingViewChanged(true));
@@ -48,7 +52,7 @@ export function WaitingScreen(): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: '65%',
+    minHeight: '80%',
     marginVertical: 'auto',
     alignItems: 'center',
     justifyContent: 'center',

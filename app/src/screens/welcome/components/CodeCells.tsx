@@ -25,6 +25,7 @@ export function CodeCells({label, value, onChange}: Props): ReactElement {
       keyboardType="default"
       autoCapitalize="characters"
       autoComplete="off"
+      textInputStyle={styles.input}
       rootStyle={styles.cells}
       renderCell={({index, symbol, isFocused}) => (
         <View
@@ -39,6 +40,8 @@ export function CodeCells({label, value, onChange}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // It lies over the cells, which show its text.
+  input: {color: theme.colors.clear},
   cells: {gap: theme.space(2)},
   cell: {
     flex: 1,
