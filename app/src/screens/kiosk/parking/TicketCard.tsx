@@ -3,7 +3,6 @@ import {ticketTime} from '@reception/core/parking/ticketTime';
 import type {TicketState} from '@reception/core/parking/tickets';
 import {Card} from 'components/Card';
 import {Chip} from 'components/Chip';
-import {Mark} from 'components/Mark';
 import {NumberPlate} from 'components/NumberPlate';
 import {QrCode} from 'components/QrCode';
 import {useScale} from 'components/scale';
@@ -12,13 +11,13 @@ import {Text} from 'components/Text';
 import {useIsWide} from 'components/useIsWide';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Image, StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ticketLook} from 'screens/ticketLook';
 import {useLanguage} from 'services/i18n';
-import {absoluteUrl} from 'services/server';
 import {useAppSelector} from 'store/hooks';
 import {selectKioskConfig} from 'store/kiosk/selectors';
 import {theme} from 'theme/theme';
+import {Issuer} from './Issuer';
 
 interface Props {
   ticket: Ticket;
@@ -26,40 +25,23 @@ interface Props {
   now: number;
 }
 
-/** The kiosk's brand and not the host's, which a repeat would give away. */
-function Issuer(): ReactElement {
-  const {organisation, subCompanies} = useAppSelector(selectKioskConfig);
-  const [brand] = subCompanies;
-  const name = brand?.name ?? organisation.name;
-  return brand?.logoUrl ? (
-    <Image
-      aria-label={name}
-      source={{uri: absoluteUrl(brand.logoUrl)}}
-      resizeMode="contain"
-      style={styles.logo}
-    />
-  ) : (
-    <Stack row gap={2} style={styles.shrinking}>
-      <Mark size={36} />
-      <Text bold style={styles.shrinking}>
-        {name}
-      </Text>
-    </Stack>
-  );
-}
-
 /** All that a photograph needs to hold, in black on white. It names no person. */
 export function TicketCard({ticket, state, now}: Props): ReactElement {
   const {t} = useTranslation();
   const isWide = useIsWide();
+  const {width, height} = useWindowDimensions();
+  const isLandscape = width > height;
   const {padding, gap} = useScale();
   const {timezone} = useAppSelector(selectKioskConfig).organisation;
   const reader = {language: useLanguage(), timezone, now};
   const until = ticketTime(ticket.validUntil, reader);
   return (
-    <Card flush testID="ticket" style={isWide && styles.sideBySide}>
+    <Card flush testID="ticket" style={isLandscape && styles.sideBySide}>
       <View
-        style={[isWide && styles.fill, {padding, gap: isWide ? gap : gap / 2}]}>
+        style={[
+          isLandscape && styles.fill,
+          {padding, gap: isWide ? gap : gap / 2},
+        ]}>
         <Stack row gap={3} style={styles.apart}>
           <Issuer />
           <Chip {...ticketLook(state, t)} testID="ticket-state" />
@@ -100,11 +82,11 @@ export function TicketCard({ticket, state, now}: Props): ReactElement {
         </Text>
       </View>
       {ticket.checkUrl && (
-        <View style={[styles.stub, isWide ? styles.beside : styles.below]}>
+        <View style={[styles.stub, isLandscape ? styles.beside : styles.below]}>
           <QrCode
             testID="ticket-code"
             value={ticket.checkUrl}
-            size={isWide ? 220 : 180}
+            size={isWide ? 240 : 180}
             label={t('parking.kiosk.qrCode')}
           />
         </View>
@@ -117,9 +99,7 @@ const styles = StyleSheet.create({
   sideBySide: {flexDirection: 'row'},
   fill: {flex: 1},
   last: {alignSelf: 'flex-end'},
-  shrinking: {flexShrink: 1},
   apart: {justifyContent: 'space-between'},
-  logo: {width: 168, height: 56},
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
