@@ -70,3 +70,24 @@ test('long names in German fit the narrowest phone', async ({
     await phone.locator('html').evaluate(({scrollWidth}) => scrollWidth),
   ).toBe(320);
 });
+
+test('a reply that meets a database fault is kept, and one tap sends it again', async ({
+  office,
+  openDevice,
+}) => {
+  const {link, read} = await notify(office);
+  const phone = await openDevice({viewport: PHONE, locale: 'sv-SE'});
+  const {schema} = office.services.database.db;
+  await phone.goto(link);
+  await phone.getByLabel('Or write your own').fill('Two "minutes"');
+
+  await schema.alterTable('replyToken').renameTo('away').execute();
+  await phone.keyboard.press('Enter');
+  await expect(phone).toHaveTitle('Något gick fel');
+  await expectAccessible(phone);
+
+  await schema.alterTable('away').renameTo('replyToken').execute();
+  await phone.getByRole('button', {name: 'Försök igen'}).click();
+  await expect(phone).toHaveTitle('Reply sent');
+  expect((await read()).replyText).toBe('Two "minutes"');
+});

@@ -4,9 +4,10 @@ import {
   type Language,
   type Translations,
 } from '@reception/core/text/languages';
-import type {FastifyInstance} from 'fastify';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
 import * as z from 'zod';
 import type {ReplyTokenRow, VisitRow} from '../../database/tables';
+import {browserLanguage} from '../../http/browserLanguage';
 import {OPEN_TO_ANYONE} from '../../http/guard';
 import {sendPage} from '../../http/html';
 import {ApiError, found} from '../../lib/apiError';
@@ -26,6 +27,7 @@ import {REPLY_PAGE_STYLE} from './style';
 import {
   answeredView,
   askingView,
+  brokenView,
   leftView,
   sentView,
   tooOldView,
@@ -35,7 +37,9 @@ import {
   type View,
 } from './views';
 
+type Request = FastifyRequest<{Params: {'*': string}}>;
 type Response = View & {status: number};
+type Page = Response & {language: Language};
 
 interface Opened {
   link: ReplyTokenRow;
@@ -135,30 +139,30 @@ export function replyPageRoutes(
     }
   }
 
-  async function respond(
-    token: string,
-    posted?: {body: unknown},
-  ): Promise<Response & {language: Language}> {
-    const opened = await open(token);
+  async function respond(request: Request): Promise<Page> {
+    const opened = await open(request.params['*']);
     if (!opened) {
-      const language = (await findOrganisation(db))?.defaultLanguage ?? 'en';
+      const language =
+        browserLanguage(request) ??
+        (await findOrganisation(db))?.defaultLanguage ??
+        'en';
       return {language, status: 404, ...unknownView(translator(language))};
     }
+    const isPost = request.method === 'POST';
     const response =
-      (await closed(opened, posted ? 409 : 200)) ??
-      (await (posted ? answer(opened, posted.body) : ask(opened)));
+      (await closed(opened, isPost ? 409 : 200)) ??
+      (await (isPost ? answer(opened, request.body) : ask(opened)));
     return {language: opened.language, ...response};
   }
 
   // Mail scanners and message previews open links, so only a POST changes anything.
-  app.route<{Params: {'*': string}}>({
+  app.route({
     ...OPEN_TO_ANYONE,
     method: ['GET', 'POST'],
     url: '/r/*',
-    async handler({method, params, body}, reply) {
-      const page = await respond(
-        params['*'],
-        method === 'POST' ? {body} : undefined,
+    async handler(request: Request, reply) {
+      const page = await respond(request).catch((err: unknown) =>
+        apologise(request, err),
       );
       return sendPage(reply, {
         header: translator(page.language)('replyPage.header'),
@@ -167,4 +171,15 @@ export function replyPageRoutes(
       });
     },
   });
+}
+
+/** Needs no database, which is the likeliest thing to have failed. */
+function apologise(request: Request, err: unknown): Page {
+  request.log.error({err}, 'The reply page failed');
+  const language = browserLanguage(request) ?? 'en';
+  return {
+    language,
+    status: 503,
+    ...brokenView(translator(language), form.parse(request.body)),
+  };
 }

@@ -1,5 +1,5 @@
 import {MAX_REPLY_LENGTH} from '@reception/core/api/quickReplies';
-import type {StaffVisit} from '@reception/core/api/visits';
+import type {Reply, StaffVisit} from '@reception/core/api/visits';
 import {MINUTE_MS} from '@reception/core/time/durations';
 import {timeOfDay} from '@reception/core/time/zones';
 import {REPLY_LINK_LIFE_MS} from '@reception/core/visits/states';
@@ -81,7 +81,7 @@ interface Outcome {
   mark: IconName;
   tone: Tone;
   title: string;
-  hint: string;
+  hint?: string;
   quote?: string | null;
 }
 
@@ -92,7 +92,7 @@ function outcomeView(outcome: Outcome, reading?: Reading): View {
     body: html`<section class="card outcome"><span class="disc ${tone}">${icon(mark)}</span>
 <h1>${title}</h1>
 ${quote && html`<blockquote dir="auto">${quote}</blockquote>`}
-<p>${hint}</p>
+${hint && html`<p>${hint}</p>`}
 </section>
 ${reading && visitorCard(reading, 'h2')}`,
   };
@@ -160,4 +160,23 @@ export function unknownView(t: Translate): View {
     title: t('replyPage.unknown.title'),
     hint: t('replyPage.unknown.hint'),
   });
+}
+
+/** Its button sends the same reply again; with none, it opens the link anew. */
+export function brokenView(t: Translate, reply: Reply): View {
+  const fields = Object.entries(reply).filter(([, value]) => value);
+  const hasReply = fields.length > 0;
+  const {title, body} = outcomeView({
+    mark: 'alert',
+    tone: 'danger',
+    title: t('replyPage.broken.title'),
+    hint: hasReply ? t('replyPage.broken.hint') : undefined,
+    quote: reply.text,
+  });
+  return {
+    title,
+    body: html`${body}<form method="${hasReply ? 'post' : 'get'}">
+${fields.map(([name, value]) => html`<input type="hidden" name="${name}" value="${value}">`)}
+<button>${t('replyPage.broken.retry')}</button></form>`,
+  };
 }

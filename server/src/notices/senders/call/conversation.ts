@@ -102,7 +102,11 @@ function refusal(cause: string): SendResult {
   const code = Number.parseInt(cause, 10);
   const said = `The phone exchange answered ${quote(cause)}`;
   if (Number.isNaN(code)) {
-    return failed('server_unreachable', `The call failed: ${quote(cause)}`);
+    return failed(
+      'server_unreachable',
+      `The call failed: ${quote(cause)}`,
+      true,
+    );
   }
   if (BUSY_CODES.includes(code)) {
     return failed('busy', said);
