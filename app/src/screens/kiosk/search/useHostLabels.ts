@@ -1,9 +1,10 @@
 import type {DirectoryEntry} from '@reception/core/api/directory';
 import type {Status} from '@reception/core/api/staff';
-import {calendarDay, timeOfDay} from '@reception/core/time/zones';
+import {ticketTime} from '@reception/core/parking/ticketTime';
 import type {ChipProps} from 'components/Chip';
 import {useTranslation} from 'react-i18next';
 import {serverNow} from 'services/clock';
+import {useLanguage} from 'services/i18n';
 import {useAppSelector} from 'store/hooks';
 import {selectKioskConfig} from 'store/kiosk/selectors';
 import type {Tone} from 'theme/theme';
@@ -24,12 +25,6 @@ interface HostLabels {
   subCompany: string | null;
 }
 
-function timeOrDate(time: string, timezone: string): string {
-  const day = calendarDay(time, timezone);
-  const clock = timeOfDay(time, timezone);
-  return day === calendarDay(serverNow(), timezone) ? clock : `${day} ${clock}`;
-}
-
 /** What a kiosk says of a person besides their name. */
 export function useHostLabels({
   isIn,
@@ -40,6 +35,7 @@ export function useHostLabels({
 }: DirectoryEntry): HostLabels {
   const {t} = useTranslation();
   const {subCompanies, organisation} = useAppSelector(selectKioskConfig);
+  const language = useLanguage();
   const isHere = isIn && status === 'available';
   return {
     status: status
@@ -52,7 +48,11 @@ export function useHostLabels({
       : null,
     until: statusUntil
       ? t('search.until', {
-          time: timeOrDate(statusUntil, organisation.timezone),
+          time: ticketTime(statusUntil, {
+            language,
+            timezone: organisation.timezone,
+            now: serverNow(),
+          }).brief,
         })
       : null,
     subCompany:
