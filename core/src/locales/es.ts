@@ -1,5 +1,27 @@
+import admin from './es/admin.json';
+import common from './es/common.json';
+import crash from './es/crash.json';
 import defaultReplies from './es/defaultReplies.json';
+import errors from './es/errors.json';
+import kiosk from './es/kiosk.json';
 import notices from './es/notices.json';
+import parking from './es/parking.json';
 import replyPage from './es/replyPage.json';
+import search from './es/search.json';
+import staff from './es/staff.json';
+import welcome from './es/welcome.json';
 
-export default {defaultReplies, notices, replyPage};
+export default {
+  admin,
+  common,
+  crash,
+  defaultReplies,
+  errors,
+  kiosk,
+  notices,
+  parking,
+  replyPage,
+  search,
+  staff,
+  welcome,
+};

@@ -1,5 +1,27 @@
+import admin from './sv/admin.json';
+import common from './sv/common.json';
+import crash from './sv/crash.json';
 import defaultReplies from './sv/defaultReplies.json';
+import errors from './sv/errors.json';
+import kiosk from './sv/kiosk.json';
 import notices from './sv/notices.json';
+import parking from './sv/parking.json';
 import replyPage from './sv/replyPage.json';
+import search from './sv/search.json';
+import staff from './sv/staff.json';
+import welcome from './sv/welcome.json';
 
-export default {defaultReplies, notices, replyPage};
+export default {
+  admin,
+  common,
+  crash,
+  defaultReplies,
+  errors,
+  kiosk,
+  notices,
+  parking,
+  replyPage,
+  search,
+  staff,
+  welcome,
+};
