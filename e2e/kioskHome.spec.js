@@ -73,9 +73,7 @@ test('check 12: the visitor picks English, with the default language where a tra
     await kiosk.getByRole('button', {name: 'Done'}).click();
     await office.advance(10_000);
   }
-  await expect(
-    kiosk.getByText(swedish.kiosk?.group.title ?? 'Group visit'),
-  ).toBeVisible();
+  await expect(kiosk.getByText(swedish.kiosk.group.title)).toBeVisible();
 });
 
 test('typing on home loses no key, and the Tab key gets past the field', async ({
