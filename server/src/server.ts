@@ -115,7 +115,7 @@ export async function startServer(parts: Parts): Promise<Server> {
     await app.close();
     await Promise.all(timers.map((stopTimer) => stopTimer()));
     await outbox.stop();
-    channels.close();
+    await channels.close();
     mailer?.close();
     await database.close();
   }

@@ -12,7 +12,6 @@ export interface Database {
   bus: Bus;
   /** Whether no other server process is using it just now. */
   isAlone(): Promise<boolean>;
-  isShared: boolean;
   /** Marks it as in use until it is closed, or throws if it cannot be used so. */
   occupy(purpose: 'serve' | 'restore'): Promise<void>;
   close(): Promise<void>;

@@ -29,7 +29,6 @@ export function openPostgres(url: string, log: Logger): Database {
   return {
     db,
     bus,
-    isShared: true,
     isAlone: async () => (await countUsers(db)) <= 1,
     async write(work) {
       const done = await db.transaction().execute(async (transaction) => {

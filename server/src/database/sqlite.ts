@@ -20,6 +20,29 @@ import type {Tables} from './tables';
 export const IN_MEMORY = ':memory:';
 
 class WritingDriver extends SqliteDriver {
+  constructor(private readonly file: Sqlite.Database) {
+    const statements = new LRUCache<string, Sqlite.Statement>({
+      maxSize: 200_000,
+      sizeCalculation: (_statement, sql) => sql.length,
+      memoMethod: (sql) => file.prepare(sql),
+    });
+    super({
+      database: {
+        prepare: (sql) => statements.memo(sql),
+        close: () => file.close(),
+      },
+    });
+  }
+
+  override async rollbackTransaction(
+    connection: DatabaseConnection,
+  ): Promise<void> {
+    // On a full disk SQLite has rolled back by itself.
+    if (this.file.inTransaction) {
+      await super.rollbackTransaction(connection);
+    }
+  }
+
   override async beginTransaction(
     connection: DatabaseConnection,
   ): Promise<void> {
@@ -66,18 +89,9 @@ export function openSqlite(path: string, log: Logger): Database {
   file.pragma('foreign_keys = on');
   file.pragma('secure_delete = fast');
 
-  const statements = new LRUCache<string, Sqlite.Statement>({
-    maxSize: 200_000,
-    sizeCalculation: (_statement, sql) => sql.length,
-    memoMethod: (sql) => file.prepare(sql),
-  });
-  const database = {
-    prepare: (sql: string) => statements.memo(sql),
-    close: () => file.close(),
-  };
   const db = new Kysely<Tables>({
     dialect: {
-      createDriver: () => new WritingDriver({database}),
+      createDriver: () => new WritingDriver(file),
       createAdapter: () => new TransactionalAdapter(),
       createQueryCompiler: () => new SqliteQueryCompiler(),
       createIntrospector: (kysely) => new SqliteIntrospector(kysely),
@@ -90,7 +104,6 @@ export function openSqlite(path: string, log: Logger): Database {
     db,
     bus,
     write: groupCommit(file, db, bus),
-    isShared: false,
     isAlone: async () => true,
     async occupy() {
       lock = path === IN_MEMORY ? undefined : lockBeside(path);

@@ -1,4 +1,4 @@
-import {once} from 'node:events';
+import {once, setMaxListeners} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
@@ -74,6 +74,7 @@ export async function runOffice({
     async advance(ms) {
       const sockets = [...(office.server?.app.websocketServer.clients ?? [])];
       const signal = AbortSignal.timeout(2000);
+      setMaxListeners(0, signal);
       const pongs = sockets.map((socket) =>
         Promise.race([
           once(socket, 'pong', {signal}),
