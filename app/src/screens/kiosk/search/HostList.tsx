@@ -5,6 +5,7 @@ import {type ReactElement, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {HostRow} from 'screens/kiosk/search/HostRow';
+import {Typed} from 'screens/kiosk/search/MarkedText';
 import {MatchCount} from 'screens/kiosk/search/MatchCount';
 import {NoHosts} from 'screens/kiosk/search/NoHosts';
 import {useHostSearch} from 'store/directory/hooks';
@@ -39,10 +40,8 @@ export function HostList({
   const readings = useMemo(() => readQuery(query), [query]);
 
   const renderItem = useCallback(
-    ({item}: {item: DirectoryEntry}) => (
-      <HostRow host={item} readings={readings} onPick={onPick} />
-    ),
-    [readings, onPick],
+    ({item}: {item: DirectoryEntry}) => <HostRow host={item} onPick={onPick} />,
+    [onPick],
   );
 
   return (
@@ -50,26 +49,28 @@ export function HostList({
       <MatchCount matches={matches} />
       <Card flush style={styles.card}>
         {matches?.people.length ? (
-          <FlatList
-            key={listKey}
-            aria-label={t('search.results')}
-            role="group"
-            data={matches.people}
-            keyExtractor={byPlace}
-            renderItem={renderItem}
-            initialNumToRender={Math.ceil(height / USUAL_ROW_HEIGHT)}
-            // Rows out of sight slow typing down, and are needed only for scrolling.
-            windowSize={hasScrolled ? 5 : 2}
-            onScroll={() =>
-              hasScrolled || setView({...view, query, hasScrolled: true})
-            }
-            onEndReached={() =>
-              matches.more &&
-              setView({query, listKey, hasScrolled: true, limit: limit * 2})
-            }
-            onEndReachedThreshold={2}
-            keyboardShouldPersistTaps="handled"
-          />
+          <Typed value={readings}>
+            <FlatList
+              key={listKey}
+              aria-label={t('search.results')}
+              role="group"
+              data={matches.people}
+              keyExtractor={byPlace}
+              renderItem={renderItem}
+              initialNumToRender={Math.ceil(height / USUAL_ROW_HEIGHT)}
+              // Rows out of sight slow typing down, and are needed only for scrolling.
+              windowSize={hasScrolled ? 5 : 1.5}
+              onScroll={() =>
+                hasScrolled || setView({...view, query, hasScrolled: true})
+              }
+              onEndReached={() =>
+                matches.more &&
+                setView({query, listKey, hasScrolled: true, limit: limit * 2})
+              }
+              onEndReachedThreshold={2}
+              keyboardShouldPersistTaps="handled"
+            />
+          </Typed>
         ) : (
           <NoHosts
             hasSearched={matches !== null && readings.length > 0}

@@ -1,5 +1,4 @@
 import type {DirectoryEntry} from '@reception/core/api/directory';
-import type {Reading} from '@reception/core/directory/query';
 import {fullName} from '@reception/core/text/names';
 import {ListRow} from 'components/ListRow';
 import {memo, type ReactNode} from 'react';
@@ -11,8 +10,6 @@ import {useCurrentStatus} from 'store/directory/hooks';
 
 interface Props {
   host: DirectoryEntry;
-  /** What was typed, to be marked. */
-  readings?: Reading[];
   /** Without it, the row only shows a host who was chosen. */
   onPick?: (host: DirectoryEntry) => void;
   trailing?: ReactNode;
@@ -20,7 +17,6 @@ interface Props {
 
 export const HostRow = memo(function Row({
   host: stored,
-  readings = [],
   onPick,
   trailing,
 }: Props) {
@@ -36,14 +32,13 @@ export const HostRow = memo(function Row({
       beforeTitle={host.isIn && <PresenceDot />}
       titleContent={
         <>
-          <MarkedText text={firstName} readings={readings} />{' '}
-          <MarkedText text={lastName} readings={readings} />
+          <MarkedText text={firstName} /> <MarkedText text={lastName} />
         </>
       }
       detail={
         (department ?? subCompany) && (
           <>
-            <MarkedText text={department ?? ''} readings={readings} />
+            <MarkedText text={department ?? ''} />
             {department && subCompany && ' · '}
             {subCompany}
           </>

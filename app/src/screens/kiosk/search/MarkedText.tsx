@@ -1,17 +1,15 @@
 import {markMatches} from '@reception/core/directory/marks';
 import type {Reading} from '@reception/core/directory/query';
-import type {ReactNode} from 'react';
+import {createContext, type ReactNode, useContext} from 'react';
 import {StyleSheet, Text} from 'react-native';
 import {theme} from 'theme/theme';
 
-interface Props {
-  text: string;
-  readings: Reading[];
-}
+/** What was typed. As a context, so that a row that stays redraws only its marks. */
+export const Typed = createContext<Reading[]>([]);
 
 /** Goes inside a text, whose size and weight it takes. */
-export function MarkedText({text, readings}: Props): ReactNode {
-  return markMatches(text, readings).map((part, at) =>
+export function MarkedText({text}: {text: string}): ReactNode {
+  return markMatches(text, useContext(Typed)).map((part, at) =>
     part.matched ? (
       <Text key={at} style={styles.matched}>
         {part.text}
