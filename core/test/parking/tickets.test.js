@@ -1,5 +1,5 @@
 import {afterEach, describe, expect, test, vi} from 'vitest';
-import {ticketTime} from '../../src/parking/ticketTime';
+import {writtenTime} from '../../src/time/writtenTime';
 import {extendedUntil, stateNow, ticketState} from '../../src/parking/tickets';
 
 const at = Date.parse;
@@ -38,7 +38,7 @@ describe("a ticket's state", () => {
 
 describe('valid-until', () => {
   const shown = (time, now, language = 'en') =>
-    ticketTime(time, {language, timezone: 'Europe/Stockholm', now: at(now)});
+    writtenTime(time, {language, timezone: 'Europe/Stockholm', now: at(now)});
 
   afterEach(() => vi.unstubAllGlobals());
 

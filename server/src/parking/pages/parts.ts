@@ -1,4 +1,4 @@
-import {ticketTime} from '@reception/core/parking/ticketTime';
+import {writtenTime} from '@reception/core/time/writtenTime';
 import type {TicketState} from '@reception/core/parking/tickets';
 import {html, type Html} from '../../http/html';
 import type {PageReader} from './reader';
@@ -48,11 +48,11 @@ export function slip(look: TicketState, verdict: string, content: Html): Html {
 
 /** Always with its date, since the page may be printed. */
 export function timeFact(label: string, at: number, reader: PageReader): Html {
-  const {time, date} = ticketTime(at, reader);
+  const {time, date} = writtenTime(at, reader);
   return html`<div><dt>${label}</dt><dd>${time} <small>${date}</small></dd></div>`;
 }
 
 export function asOf(reader: PageReader): Html {
-  const time = ticketTime(reader.now, reader).full;
+  const time = writtenTime(reader.now, reader).full;
   return html`<p class="muted as-of">${reader.t('parking.page.checkedAt', {time})}</p>`;
 }

@@ -1,5 +1,6 @@
-import type {Reader} from '@reception/core/parking/ticketTime';
+import type {Reader} from '@reception/core/time/writtenTime';
 import type {FastifyRequest} from 'fastify';
+import {browserLanguage} from '../../http/browserLanguage';
 import {translator, type Translate} from '../../lib/translate';
 import {findOrganisation} from '../../organisation/organisation';
 import type {Services} from '../../services';
@@ -14,15 +15,10 @@ export async function readerOf(
   request: FastifyRequest,
 ): Promise<PageReader> {
   const organisation = await findOrganisation(database.db);
-  const wanted = (request.headers['accept-language'] ?? '')
-    .toLowerCase()
-    .split(',')
-    .map((tag) => tag.trim().split(/[-;]/)[0])
-    .map((code) => (code === 'no' || code === 'nn' ? 'nb' : code));
-  const [offered] = wanted.flatMap(
-    (code) => organisation?.languages.filter((own) => own === code) ?? [],
-  );
-  const language = offered ?? organisation?.defaultLanguage ?? 'en';
+  const language =
+    browserLanguage(request, organisation?.languages) ??
+    organisation?.defaultLanguage ??
+    'en';
   return {
     language,
     t: translator(language),

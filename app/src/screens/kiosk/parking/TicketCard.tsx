@@ -1,5 +1,5 @@
 import type {Ticket} from '@reception/core/api/parking';
-import {ticketTime} from '@reception/core/parking/ticketTime';
+import {writtenTime} from '@reception/core/time/writtenTime';
 import type {TicketState} from '@reception/core/parking/tickets';
 import {Card} from 'components/Card';
 import {Chip} from 'components/Chip';
@@ -34,7 +34,7 @@ export function TicketCard({ticket, state, now}: Props): ReactElement {
   const {padding, gap} = useScale();
   const {timezone} = useAppSelector(selectKioskConfig).organisation;
   const reader = {language: useLanguage(), timezone, now};
-  const until = ticketTime(ticket.validUntil, reader);
+  const until = writtenTime(ticket.validUntil, reader);
   return (
     <Card flush testID="ticket" style={isLandscape && styles.sideBySide}>
       <View
@@ -77,7 +77,7 @@ export function TicketCard({ticket, state, now}: Props): ReactElement {
         </View>
         <Text variant="detail" color="muted">
           {t('parking.issuedAt', {
-            time: ticketTime(ticket.issuedAt, reader).full,
+            time: writtenTime(ticket.issuedAt, reader).full,
           })}
         </Text>
       </View>

@@ -33,8 +33,8 @@ export function TicketScreen({
   );
   const now = useNow(10 * SECOND_MS);
   const state = stateNow(ticket, now);
-  // On a phone the hints give way, so that the whole ticket fits in one photograph.
-  const isWide = useIsWide();
+  // On a phone the hints give way to the code, so that the whole ticket fits in one photograph.
+  const hasRoom = useIsWide() || !ticket.checkUrl;
   const isValid = state === 'valid';
   const {icon, tone} = ticketLook(state, t);
   const keepIt = ticket.checkUrl ? 'keep' : 'keepWithoutCode';
@@ -59,7 +59,7 @@ export function TicketScreen({
       banner={<OfflineBanner />}
       footer={
         <>
-          {isValid && offer && isWide && (
+          {isValid && offer && hasRoom && (
             <Text variant="detail" color="muted" center>
               {t('parking.kiosk.notNotified')}
             </Text>
@@ -93,7 +93,7 @@ export function TicketScreen({
               `parking.kiosk.outcome.${isValid && !ticket.repeat ? 'new' : state}`,
             )}
           </Text>
-          {(isWide || !isValid) && (
+          {(hasRoom || !isValid) && (
             <Text color="muted">
               {t(`parking.kiosk.${isValid ? keepIt : 'askReception'}`)}
             </Text>

@@ -1,6 +1,6 @@
 import type {DirectoryEntry} from '@reception/core/api/directory';
 import type {Status} from '@reception/core/api/staff';
-import {ticketTime} from '@reception/core/parking/ticketTime';
+import {writtenTime} from '@reception/core/time/writtenTime';
 import type {ChipProps} from 'components/Chip';
 import {useTranslation} from 'react-i18next';
 import {serverNow} from 'services/clock';
@@ -48,7 +48,7 @@ export function useHostLabels({
       : null,
     until: statusUntil
       ? t('search.until', {
-          time: ticketTime(statusUntil, {
+          time: writtenTime(statusUntil, {
             language,
             timezone: organisation.timezone,
             now: serverNow(),

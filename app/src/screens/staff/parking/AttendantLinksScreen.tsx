@@ -1,5 +1,5 @@
 import type {AttendantLink} from '@reception/core/api/parking';
-import {ticketTime} from '@reception/core/parking/ticketTime';
+import {writtenTime} from '@reception/core/time/writtenTime';
 import {Button} from 'components/Button';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {IconButton} from 'components/IconButton';
@@ -64,7 +64,7 @@ export function AttendantLinksScreen(): ReactElement {
             avatar={{name: '', icon: 'link-variant'}}
             title={link.name}
             detail={t('parking.links.made', {
-              time: ticketTime(link.createdAt, reader).full,
+              time: writtenTime(link.createdAt, reader).full,
             })}
             trailing={
               <IconButton

@@ -1,5 +1,5 @@
 import type {StaffTicket} from '@reception/core/api/parking';
-import {type Reader, ticketTime} from '@reception/core/parking/ticketTime';
+import {type Reader, writtenTime} from '@reception/core/time/writtenTime';
 import {extendedUntil} from '@reception/core/parking/tickets';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
@@ -54,7 +54,9 @@ export function ExtendSheet({
         onChange={setHours}
       />
       <Text aria-live="polite">
-        {t('parking.desk.willBeValid', {time: ticketTime(until, reader).brief})}
+        {t('parking.desk.willBeValid', {
+          time: writtenTime(until, reader).brief,
+        })}
       </Text>
       {failure && <Banner tone="danger" message={t(`errors.${failure}`)} />}
       <Button

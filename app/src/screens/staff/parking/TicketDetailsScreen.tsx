@@ -1,4 +1,4 @@
-import {ticketTime} from '@reception/core/parking/ticketTime';
+import {writtenTime} from '@reception/core/time/writtenTime';
 import {Button} from 'components/Button';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {NotLoaded} from 'components/NotLoaded';
@@ -48,7 +48,7 @@ export function TicketDetailsScreen({
   const {plate} = ticket;
 
   if (step === 'extended' && ticket.state !== 'void') {
-    const time = ticketTime(ticket.validUntil, reader).brief;
+    const time = writtenTime(ticket.validUntil, reader).brief;
     return (
       <Page
         footer={

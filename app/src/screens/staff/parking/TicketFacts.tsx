@@ -1,5 +1,5 @@
 import type {StaffTicket} from '@reception/core/api/parking';
-import {type Reader, ticketTime} from '@reception/core/parking/ticketTime';
+import {type Reader, writtenTime} from '@reception/core/time/writtenTime';
 import {stateNow} from '@reception/core/parking/tickets';
 import {Card} from 'components/Card';
 import {Chip} from 'components/Chip';
@@ -34,7 +34,7 @@ export function TicketFacts({
 }): ReactElement {
   const {t} = useTranslation();
   const state = stateNow(ticket, reader.now);
-  const at = (time: string) => ticketTime(time, reader).brief;
+  const at = (time: string) => writtenTime(time, reader).brief;
   const formerEmployee = t('common.formerEmployee');
   return (
     <>

@@ -1,5 +1,5 @@
 import type {StaffTicket} from '@reception/core/api/parking';
-import {type Reader, ticketTime} from '@reception/core/parking/ticketTime';
+import {type Reader, writtenTime} from '@reception/core/time/writtenTime';
 import {stateNow} from '@reception/core/parking/tickets';
 import {ListRow} from 'components/ListRow';
 import type {ReactElement} from 'react';
@@ -15,7 +15,7 @@ interface Props {
 export function TicketRow({ticket, reader, onPress}: Props): ReactElement {
   const {t} = useTranslation();
   const state = stateNow(ticket, reader.now);
-  const time = ticketTime(ticket.validUntil, reader).brief;
+  const time = writtenTime(ticket.validUntil, reader).brief;
   const accents = {
     valid: t('parking.desk.until', {time}),
     expired: t('parking.desk.ranOutAt', {time}),

@@ -1,4 +1,4 @@
-import type {Reader} from '@reception/core/parking/ticketTime';
+import type {Reader} from '@reception/core/time/writtenTime';
 import {SECOND_MS} from '@reception/core/time/durations';
 import {useLanguage} from 'services/i18n';
 import {useAppSelector, useNow} from 'store/hooks';

@@ -1,5 +1,5 @@
 import type {Language} from '../text/languages';
-import {calendarDay, inZone, type Time} from '../time/zones';
+import {calendarDay, inZone, type Time} from './zones';
 
 // Written out, since a tablet's Intl cannot be relied on. English names the month: 3/4 means two things.
 const FORMATS: Record<Language, {time: string; date: string}> = {
@@ -20,7 +20,7 @@ export interface Reader {
   now: number;
 }
 
-export interface TicketTime {
+export interface WrittenTime {
   time: string;
   date: string;
   isToday: boolean;
@@ -30,10 +30,10 @@ export interface TicketTime {
   full: string;
 }
 
-export function ticketTime(
+export function writtenTime(
   at: Time,
   {language, timezone, now}: Reader,
-): TicketTime {
+): WrittenTime {
   const local = inZone(at, timezone);
   const time = local.format(FORMATS[language].time);
   const date = local.format(FORMATS[language].date);
