@@ -48,6 +48,7 @@ function fileAt(
   return {
     name: name ?? uri.slice(uri.lastIndexOf('/') + 1),
     size: size ?? 0,
-    read: async () => (await fetch(uri)).blob(),
+    // Axios does not recognise React Native's Blob, and would send it as JSON.
+    read: async () => (await fetch(uri)).arrayBuffer(),
   };
 }

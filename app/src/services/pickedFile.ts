@@ -4,5 +4,5 @@ export type FileKind = 'image' | 'table';
 export interface PickedFile {
   name: string;
   size: number;
-  read: () => Promise<Blob>;
+  read: () => Promise<Blob | ArrayBuffer>;
 }

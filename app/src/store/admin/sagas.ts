@@ -57,7 +57,10 @@ function* fetchOffice(): SagaGenerator<void> {
   }
 }
 
-function* readWithin(file: PickedFile, maxBytes: number): SagaGenerator<Blob> {
+function* readWithin(
+  file: PickedFile,
+  maxBytes: number,
+): SagaGenerator<Blob | ArrayBuffer> {
   if (file.size > maxBytes) {
     throw new ApiError('too_large');
   }
