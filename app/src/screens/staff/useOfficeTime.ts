@@ -1,18 +1,15 @@
-import {calendarDay, timeOfDay} from '@reception/core/time/zones';
+import {writtenTime} from '@reception/core/time/writtenTime';
 import {serverNow} from 'services/clock';
+import {useLanguage} from 'services/i18n';
 import {useAppSelector} from 'store/hooks';
 import {selectMe} from 'store/session/selectors';
 
 /** Writes a time on the office's clock, with its date unless that is today. */
 export function useOfficeTime(): (time: string) => string {
+  const language = useLanguage();
   const timezone = useAppSelector(
     (state) => selectMe(state).organisation.timezone,
   );
-  return (time) => {
-    const day = calendarDay(time, timezone);
-    const clock = timeOfDay(time, timezone);
-    return day === calendarDay(serverNow(), timezone)
-      ? clock
-      : `${day} ${clock}`;
-  };
+  return (time) =>
+    writtenTime(time, {language, timezone, now: serverNow()}).brief;
 }
