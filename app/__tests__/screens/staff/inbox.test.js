@@ -219,5 +219,5 @@ test('earlier visits load page by page, and name a deleted host as a former empl
   await pass(1000);
 
   expect(rows()).toHaveLength(2);
-  expect(rows()[1]).toHaveTextContent(/2027-01-04 09:00.*Former employee/);
+  expect(rows()[1]).toHaveTextContent(/4 Jan 2027, 09:00.*Former employee/);
 });
