@@ -14,7 +14,7 @@ import {ApiError} from '../lib/apiError';
 import type {Settings} from '../lib/settings';
 import {VERSION} from '../lib/version';
 import type {Services} from '../services';
-import {sendFailure} from './errors';
+import {refuseConnection, sendFailure} from './errors';
 import {guardRoutes, OPEN_TO_ANYONE} from './guard';
 
 export const MAX_BODY_BYTES = 64 * 1024;
@@ -81,6 +81,7 @@ export async function createApp(services: Services): Promise<FastifyInstance> {
     requestTimeout: REQUEST_TIMEOUT_MS,
     connectionTimeout: IDLE_TIMEOUT_MS,
     frameworkErrors: sendFailure,
+    clientErrorHandler: refuseConnection,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(() => JSON.stringify);

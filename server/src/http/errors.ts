@@ -1,6 +1,13 @@
+import {STATUS_CODES} from 'node:http';
+import type {Socket} from 'node:net';
 import type {Failure} from '@reception/core/api/errors';
 import {SECOND_MS} from '@reception/core/time/durations';
-import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import type {
+  ConnectionError,
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+} from 'fastify';
 import {databaseFault} from '../database/faults';
 import {ApiError} from '../lib/apiError';
 
@@ -25,6 +32,33 @@ function explain(error: FastifyError, request: FastifyRequest): ApiError {
     return new ApiError('invalid', {message: error.message});
   }
   return new ApiError(databaseFault(error) ?? 'internal');
+}
+
+/** Answers what Node could not read as a request, or gave up waiting for. */
+export function refuseConnection(error: ConnectionError, socket: Socket): void {
+  const {status, code, message} =
+    error.code === 'HPE_HEADER_OVERFLOW'
+      ? new ApiError('too_large', {
+          message: 'The address or the headers are too long.',
+        })
+      : new ApiError('invalid', {
+          message: 'The request is not HTTP, or came too slowly.',
+        });
+  const failure: Failure = {error: {code, message}};
+  const body = JSON.stringify(failure);
+  if (socket.writable) {
+    socket.write(
+      [
+        `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+        'Connection: close',
+        'Content-Type: application/json',
+        `Content-Length: ${body.length}`,
+        '',
+        body,
+      ].join('\r\n'),
+    );
+  }
+  socket.destroy();
 }
 
 export function sendFailure(

@@ -11,6 +11,7 @@ import {LRUCache} from 'lru-cache';
 import type {RawData, WebSocket} from 'ws';
 import {identify, type Caller} from '../access/caller';
 import {OPEN_TO_ANYONE} from '../http/guard';
+import {ApiError} from '../lib/apiError';
 import type {Services} from '../services';
 import {CLOSE_RECONNECT, dropIfBehind} from './hub';
 
@@ -139,8 +140,17 @@ export async function socketRoute(
     dispose: (_value, socket, reason) =>
       reason === 'evict' && socket.terminate(),
   });
-  app.get('/ws', {...OPEN_TO_ANYONE, websocket: true}, (socket) =>
-    converse(services, socket, strangers),
-  );
+  app.route({
+    ...OPEN_TO_ANYONE,
+    method: 'GET',
+    url: '/ws',
+    wsHandler: (socket) => converse(services, socket, strangers),
+    async handler() {
+      throw new ApiError('invalid', {
+        message:
+          'This is a WebSocket. A proxy must pass the Upgrade header on.',
+      });
+    },
+  });
   dropSilentSockets(app, services);
 }

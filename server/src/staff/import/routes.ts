@@ -19,7 +19,7 @@ import {storeRows, toRows} from './store';
 const BREATH_MS = 25;
 
 /** Notices wait for a write, so all that can be is worked out before it. */
-async function importPeople(
+export async function importPeople(
   services: Services,
   people: FilePerson[],
   query: {subCompanyId: string; dryRun?: boolean},

@@ -1,0 +1,130 @@
+import {mkdtemp, rm, writeFile} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {SECOND_MS} from '@reception/core/time/durations';
+import {expect, onTestFinished} from 'vitest';
+import {createClient} from '../support/client.js';
+import {startOffice} from '../support/office.js';
+import {startSmtp} from '../support/smtp.js';
+
+async function makeWebRoot() {
+  const webRoot = await mkdtemp(join(tmpdir(), 'reception-web-'));
+  onTestFinished(() => rm(webRoot, {recursive: true}));
+  await writeFile(join(webRoot, 'index.html'), '<!doctype html>');
+  return webRoot;
+}
+
+/** An office with two sub-companies and one caller of every kind. `routes` is all that the server registered. */
+export async function startScene() {
+  // The first is there before any hook can see it.
+  const routes = new Set(['GET /openapi.json']);
+  const noteRoute = ({method, url}) =>
+    [method]
+      .flat()
+      .filter((each) => each !== 'HEAD')
+      .forEach((each) => routes.add(`${each} ${url}`));
+  const smtp = await startSmtp();
+  onTestFinished(smtp.stop);
+  const office = await startOffice({
+    env: smtp.env,
+    webRoot: await makeWebRoot(),
+    prepare: (app) => void app.addHook('onRoute', noteRoute),
+  });
+  const {admin, addUser, addKiosk, subCompany} = office;
+  const other = await admin.post('/sub-companies', {name: 'Other'});
+  const receptionist = {role: 'receptionist', subCompanyId: other.id};
+  const callers = {
+    nobody: office.anyone,
+    kiosk: await addKiosk(),
+    otherKiosk: await addKiosk({subCompanyIds: [other.id]}),
+    removedKiosk: await addKiosk(),
+    host: await addUser({
+      firstName: 'Hanna',
+      lastName: 'Hostling',
+      email: 'hanna@example.com',
+      phone: '+46701740605',
+    }),
+    colleague: await addUser(),
+    receptionist: await addUser({role: 'receptionist'}),
+    coveringReceptionist: await addUser({
+      ...receptionist,
+      receptionFor: [subCompany.id],
+    }),
+    otherReceptionist: await addUser(receptionist),
+    admin,
+    deletedAdmin: await addUser({role: 'admin'}),
+  };
+  const {db} = office.services.database;
+  let made = 0;
+
+  const settled = () =>
+    expect
+      .poll(() =>
+        db
+          .selectFrom('delivery')
+          .select('id')
+          .where('state', '=', 'queued')
+          .execute(),
+      )
+      .toEqual([]);
+
+  return Object.assign(office, {
+    routes,
+    callers,
+    other,
+    settled,
+    unique: () => (made += 1),
+    async removeLeavers() {
+      await admin.delete(`/staff/${callers.deletedAdmin.id}`);
+      await admin.delete(`/kiosks/${callers.removedKiosk.id}`);
+    },
+    /** From the kiosk to the host, with the link that the host got. */
+    async newVisit(host = callers.host) {
+      await office.advance(10 * SECOND_MS);
+      const visit = await callers.kiosk.visit(host);
+      await settled();
+      return {...visit, link: office.sent.at(-1).replyLink};
+    },
+    newTicket: () =>
+      callers.kiosk.post('/parking', {
+        plate: `XQZ-${(made += 1)}`,
+        hostId: callers.host.id,
+      }),
+    async signInAgain(user) {
+      const {accessToken, refreshToken} = await office.anyone.post(
+        '/auth/login',
+        {email: user.email, password: user.password},
+      );
+      Object.assign(user, {token: accessToken, refreshToken});
+    },
+    async pairAgain(kiosk) {
+      const {pairingCode} = await admin.post(
+        `/kiosks/${kiosk.id}/pairing-code`,
+      );
+      kiosk.token = (
+        await office.anyone.post('/kiosks/pair', {code: pairingCode})
+      ).token;
+    },
+    /** Sends the caller's token as it is, with no refresh after a 401. */
+    callAs: ({token}, method, {path, body}) =>
+      createClient(office.url, {token}).call(method, path, body),
+  });
+}
+
+/** Every row of every table, but for the counts of wrong guesses. */
+export async function storedReader({services}) {
+  const {db} = services.database;
+  const tables = (await db.introspection.getTables())
+    .map(({name}) => name)
+    .filter((name) => name !== 'attempt');
+  return async () => {
+    const rows = await Promise.all(
+      tables.map(async (table) =>
+        (await db.selectFrom(table).selectAll().execute()).map(
+          ({bytes, ...row}) => `${table} ${JSON.stringify(row)}`,
+        ),
+      ),
+    );
+    return rows.flat().sort();
+  };
+}
