@@ -46,7 +46,7 @@ const variables = z.object({
   RECEPTION_SMS_HEADERS: z.string().optional(),
   RECEPTION_SIP_URI: z
     .string()
-    .regex(/^sips?:[^@\s]+@\S+$/, 'must look like sip:user@exchange')
+    .regex(/^sip:[^@\s]+@\S+$/, 'must look like sip:user@exchange')
     .optional(),
   RECEPTION_SIP_PASSWORD: z.string().optional(),
   RECEPTION_SENTRY_DSN: url('https', 'http').optional(),

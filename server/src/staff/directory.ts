@@ -22,8 +22,12 @@ export function scopeKey({subCompanyIds, outside}: Scope): string {
   );
 }
 
-const ENTRY_COLUMNS = [
-  'staff.subCompanyId',
+/** A cursor is this, then the revision of the last change within the scope. */
+export function cursorPrefix(epoch: string, scope: Scope): string {
+  return `${epoch}.${scopeKey(scope)}.`;
+}
+
+const SHOWN = [
   'firstName',
   'lastName',
   'photoUrl',
@@ -34,13 +38,53 @@ const ENTRY_COLUMNS = [
   'statusUntil',
 ] as const;
 
-type EntryRow = Pick<
-  StaffRow,
-  Exclude<(typeof ENTRY_COLUMNS)[number], 'staff.subCompanyId'>
-> &
-  Pick<DirectoryEntry, 'id' | 'subCompanyId' | 'department'>;
+/** A change, with the person as they are now. Of a deleted one only the id is left. */
+export interface ChangeRow
+  extends
+    Pick<StaffRow, (typeof SHOWN)[number]>,
+    Pick<DirectoryEntry, 'id' | 'subCompanyId' | 'department'> {
+  revision: number;
+  /** The sub-company whose list changed, which the person may have left. */
+  changedIn: string;
+}
 
-function toEntry(row: EntryRow, outside: boolean): DirectoryEntry {
+export function readChanges(
+  db: Db,
+  after: number,
+  limit: number,
+  scope?: Scope,
+): Promise<ChangeRow[]> {
+  const changes = db
+    .selectFrom('directoryEntry')
+    .leftJoin('staff', 'staff.id', 'staffId')
+    .leftJoin('department', 'department.id', 'departmentId')
+    .select([
+      'revision',
+      'directoryEntry.subCompanyId as changedIn',
+      'staffId as id',
+      'staff.subCompanyId',
+      'department.name as department',
+      ...SHOWN,
+    ])
+    .where('revision', '>', after)
+    .orderBy('revision')
+    .limit(limit);
+  const query = scope
+    ? changes.where('directoryEntry.subCompanyId', 'in', scope.subCompanyIds)
+    : changes;
+  return query.$castTo<ChangeRow>().execute();
+}
+
+export async function latestRevision(db: Db, scope: Scope): Promise<number> {
+  const {revision} = await db
+    .selectFrom('directoryEntry')
+    .select((eb) => eb.fn.max<number | null>('revision').as('revision'))
+    .where('subCompanyId', 'in', scope.subCompanyIds)
+    .executeTakeFirstOrThrow();
+  return revision ?? 0;
+}
+
+function toEntry(row: ChangeRow, outside: boolean): DirectoryEntry {
   const {id, subCompanyId, firstName, lastName, department, photoUrl} = row;
   const entry = {
     id,
@@ -61,15 +105,21 @@ function toEntry(row: EntryRow, outside: boolean): DirectoryEntry {
       });
 }
 
-/** A cursor is the epoch, the scope, and the revision of the last change within that scope. */
-export async function latestCursor(db: Db, scope: Scope): Promise<string> {
-  const {epoch} = await readServerState(db);
-  const {revision} = await db
-    .selectFrom('directoryEntry')
-    .select((eb) => eb.fn.max<number | null>('revision').as('revision'))
-    .where('subCompanyId', 'in', scope.subCompanyIds)
-    .executeTakeFirstOrThrow();
-  return `${epoch}.${scopeKey(scope)}.${revision ?? 0}`;
+/** What changes within a scope mean for its kiosks. */
+export function asSeenFrom(
+  scope: Scope,
+  rows: ChangeRow[],
+): Pick<DirectoryChanges, 'items' | 'removed'> {
+  const listed = new Set(scope.subCompanyIds);
+  const people = uniqBy(rows, 'id');
+  return {
+    items: people
+      .filter((row) => listed.has(row.subCompanyId))
+      .map((row) => toEntry(row, scope.outside)),
+    removed: people
+      .filter((row) => !listed.has(row.subCompanyId))
+      .map(({id}) => id),
+  };
 }
 
 export async function changesSince(
@@ -79,7 +129,7 @@ export async function changesSince(
   limit = CHANGES_PER_PAGE,
 ): Promise<DirectoryChanges> {
   const state = await readServerState(db);
-  const prefix = `${state.epoch}.${scopeKey(scope)}.`;
+  const prefix = cursorPrefix(state.epoch, scope);
   const given = since.startsWith(prefix)
     ? Number(since.slice(prefix.length))
     : NaN;
@@ -90,36 +140,12 @@ export async function changesSince(
   );
   const after = reset ? 0 : given;
 
-  const rows = await db
-    .selectFrom('directoryEntry')
-    .leftJoin('staff', 'staff.id', 'staffId')
-    .leftJoin('department', 'department.id', 'departmentId')
-    .select([
-      'staffId as id',
-      'revision',
-      'department.name as department',
-      ...ENTRY_COLUMNS,
-    ])
-    .where('directoryEntry.subCompanyId', 'in', scope.subCompanyIds)
-    .where('revision', '>', after)
-    .orderBy('revision')
-    .limit(limit + 1)
-    .execute();
+  const rows = await readChanges(db, after, limit + 1, scope);
   const page = rows.slice(0, limit);
-
-  const listed = new Set<string | null>(scope.subCompanyIds);
-  const items: DirectoryEntry[] = [];
-  const removed: string[] = [];
-  for (const row of uniqBy(page, 'id')) {
-    if (listed.has(row.subCompanyId)) {
-      items.push(toEntry(row as EntryRow, scope.outside));
-    } else if (!reset) {
-      removed.push(row.id);
-    }
-  }
+  const {items, removed} = asSeenFrom(scope, page);
   return {
     items,
-    removed,
+    removed: reset ? [] : removed,
     cursor: prefix + (page.at(-1)?.revision ?? after),
     more: rows.length > limit,
     reset,

@@ -1,81 +1,110 @@
-import pLimit, {type LimitFunction} from 'p-limit';
+import pLimit from 'p-limit';
 import type {KioskCaller} from '../access/caller';
+import {readServerState} from '../database/serverState';
 import type {Client} from '../realtime/hub';
 import type {Services} from '../services';
-import {changesSince, latestCursor, scopeKey, type Scope} from './directory';
+import {
+  asSeenFrom,
+  cursorPrefix,
+  latestRevision,
+  readChanges,
+  scopeKey,
+  type ChangeRow,
+  type Scope,
+} from './directory';
 
-/** A kiosk that is told `more` fetches the rest itself. */
+/** Beyond this, kiosks are told `more` and fetch the changes themselves. */
 const CHANGES_PER_EVENT = 100;
 
 interface Group {
   scope: Scope;
   clients: Set<Client<KioskCaller>>;
-  /** Where the last event left off. */
-  cursor?: string;
-  inTurn: LimitFunction;
+  prefix: string;
+  /** Where its last event left off. */
+  revision: number;
 }
 
-/** Sends `staff.changed` to kiosks: one query and one message for all that share a scope. */
+/** Sends `staff.changed` to kiosks: one query for all, and one message for those that share a scope. */
 export function feedKiosks({database, hub}: Services): void {
   const {db, bus} = database;
   const groups = new Map<string, Group>();
+  const inTurn = pLimit(1);
+  let readUpTo = 0;
 
-  async function sendChanges(group: Group): Promise<void> {
-    const from = group.cursor;
-    if (from === undefined) {
-      return;
+  async function join(
+    client: Client<KioskCaller>,
+    scope: Scope,
+  ): Promise<void> {
+    const key = scopeKey(scope);
+    let group = groups.get(key);
+    if (!group) {
+      const {epoch, revision} = await readServerState(db);
+      readUpTo = groups.size === 0 ? revision : readUpTo;
+      group = {
+        scope,
+        clients: new Set(),
+        prefix: cursorPrefix(epoch, scope),
+        revision: await latestRevision(db, scope),
+      };
+      groups.set(key, group);
     }
-    const changes = await changesSince(
-      db,
-      group.scope,
-      from,
-      CHANGES_PER_EVENT,
-    );
-    if (changes.cursor !== from) {
-      group.cursor = changes.more
-        ? await latestCursor(db, group.scope)
-        : changes.cursor;
-      hub.kiosks.send(group.clients, {
-        type: 'staff.changed',
-        data: {...changes, from},
-      });
+    group.clients.add(client);
+  }
+
+  function leave(client: Client<KioskCaller>, scope: Scope): void {
+    const key = scopeKey(scope);
+    groups.get(key)?.clients.delete(client);
+    if (groups.get(key)?.clients.size === 0) {
+      groups.delete(key);
     }
   }
 
-  hub.kiosks.watch({
-    async joined(client) {
-      const key = scopeKey(client.caller);
-      const group = groups.get(key) ?? {
-        scope: client.caller,
-        clients: new Set(),
-        inTurn: pLimit(1),
-      };
-      groups.set(key, group);
-      group.clients.add(client);
-      await group.inTurn(async () => {
-        group.cursor ??= await latestCursor(db, group.scope);
-      });
-    },
-    left(client) {
-      const key = scopeKey(client.caller);
-      groups.get(key)?.clients.delete(client);
-      if (groups.get(key)?.clients.size === 0) {
-        groups.delete(key);
-      }
-    },
-  });
-
-  bus.on('staff.changed', async ({people}) => {
-    const concerned = [...groups.values()].filter(
-      ({scope}) =>
-        people === 'many' ||
-        people.some(
-          ({subCompanyId}) =>
-            subCompanyId && scope.subCompanyIds.includes(subCompanyId),
-        ),
-    );
-    for (const group of concerned) {
-      await group.inTurn(sendChanges, group);
+  /** Without rows, the event only says that there is more. */
+  function advance(group: Group, revision: number, rows: ChangeRow[]): void {
+    if (revision <= group.revision) {
+      return;
     }
+    const more = rows.length === 0;
+    const from = group.prefix + group.revision;
+    const cursor = more ? from : group.prefix + revision;
+    group.revision = revision;
+    const data = {
+      ...asSeenFrom(group.scope, rows),
+      from,
+      cursor,
+      more,
+      reset: false,
+    };
+    hub.kiosks.send(group.clients, {type: 'staff.changed', data});
+  }
+
+  async function sendChanges(): Promise<void> {
+    const rows =
+      groups.size > 0
+        ? await readChanges(db, readUpTo, CHANGES_PER_EVENT + 1)
+        : [];
+    if (rows.length > CHANGES_PER_EVENT) {
+      const {revision} = await readServerState(db);
+      for (const group of groups.values()) {
+        advance(group, await latestRevision(db, group.scope), []);
+      }
+      readUpTo = revision;
+      return;
+    }
+    for (const group of groups.values()) {
+      const theirs = rows.filter(
+        ({revision, changedIn}) =>
+          revision > group.revision &&
+          group.scope.subCompanyIds.includes(changedIn),
+      );
+      advance(group, theirs.at(-1)?.revision ?? 0, theirs);
+    }
+    readUpTo = rows.at(-1)?.revision ?? readUpTo;
+  }
+
+  hub.kiosks.watch({
+    joined: (client) => inTurn(join, client, client.caller),
+    left: (client) => void inTurn(leave, client, client.caller),
   });
+  bus.on('staff.changed', () => inTurn(sendChanges));
 }

@@ -119,6 +119,29 @@ test('a long list comes in pages, and a cursor that makes no sense starts it ove
   expect(await copyAt(kiosk).sync()).toHaveLength(4100);
 });
 
+test('after a large change a kiosk is told to fetch, and events then follow on again', async () => {
+  const {admin, subCompany, addStaff, addKiosk} = await startOffice();
+  const kiosk = await addKiosk();
+  const socket = await kiosk.connect();
+  const rows = times(150, (index) => `Person,Number ${index}`);
+  await admin.post(
+    `/staff/import?subCompanyId=${subCompany.id}`,
+    Buffer.from(['First name,Last name', ...rows].join('\n')),
+  );
+  expect(await socket.event('staff.changed')).toMatchObject({
+    more: true,
+    items: [],
+  });
+
+  const copy = copyAt(kiosk);
+  await copy.sync();
+  const {id} = await addStaff();
+  expect(await socket.event('staff.changed', ({more}) => !more)).toMatchObject({
+    from: copy.cursor(),
+    items: [{id}],
+  });
+});
+
 test('after any run of changes, a copy kept by its cursor equals a fresh one', async () => {
   const office = await startOffice();
   const {admin} = office;
