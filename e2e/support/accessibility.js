@@ -3,10 +3,12 @@ import axe from 'axe-core';
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-async function violations(page) {
-  await page.evaluate(axe.source);
+export async function violations(page) {
+  if (!(await page.evaluate(() => 'axe' in globalThis))) {
+    await page.evaluate(axe.source);
+  }
   const found = await page.evaluate(
-    (tags) => globalThis.axe.run({runOnly: tags}),
+    (tags) => globalThis.axe.run({runOnly: tags, resultTypes: ['violations']}),
     WCAG_AA,
   );
   return found.violations.flatMap(({id, nodes}) =>
