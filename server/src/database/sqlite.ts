@@ -1,54 +1,20 @@
 import {existsSync, writeFileSync} from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import {
-  CompiledQuery,
   Kysely,
   SqliteAdapter,
-  SqliteDriver,
   SqliteIntrospector,
   SqliteQueryCompiler,
-  type DatabaseConnection,
 } from 'kysely';
-import {LRUCache} from 'lru-cache';
 import type {Logger} from 'pino';
 import {UsageError} from '../lib/apiError';
 import {Bus} from './bus';
 import type {Database} from './database';
 import {groupCommit} from './groupCommit';
+import {SqliteDriver} from './sqliteDriver';
 import type {Tables} from './tables';
 
 export const IN_MEMORY = ':memory:';
-
-class WritingDriver extends SqliteDriver {
-  constructor(private readonly file: Sqlite.Database) {
-    const statements = new LRUCache<string, Sqlite.Statement>({
-      maxSize: 200_000,
-      sizeCalculation: (_statement, sql) => sql.length,
-      memoMethod: (sql) => file.prepare(sql),
-    });
-    super({
-      database: {
-        prepare: (sql) => statements.memo(sql),
-        close: () => file.close(),
-      },
-    });
-  }
-
-  override async rollbackTransaction(
-    connection: DatabaseConnection,
-  ): Promise<void> {
-    // On a full disk SQLite has rolled back by itself.
-    if (this.file.inTransaction) {
-      await super.rollbackTransaction(connection);
-    }
-  }
-
-  override async beginTransaction(
-    connection: DatabaseConnection,
-  ): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
 
 /** Without this, a failed migration would leave half a schema. */
 class TransactionalAdapter extends SqliteAdapter {
@@ -88,10 +54,11 @@ export function openSqlite(path: string, log: Logger): Database {
   file.pragma('synchronous = full');
   file.pragma('foreign_keys = on');
   file.pragma('secure_delete = fast');
+  file.pragma('temp_store = memory');
 
   const db = new Kysely<Tables>({
     dialect: {
-      createDriver: () => new WritingDriver(file),
+      createDriver: () => new SqliteDriver(file),
       createAdapter: () => new TransactionalAdapter(),
       createQueryCompiler: () => new SqliteQueryCompiler(),
       createIntrospector: (kysely) => new SqliteIntrospector(kysely),

@@ -1,6 +1,7 @@
 import type {Organisation} from '@reception/core/api/organisation';
 import {fromJson, toJson} from '../database/columns';
 import type {Db, Tx} from '../database/database';
+import {preparedRow} from '../database/prepared';
 import {lockOrganisation} from '../database/serverState';
 import type {OrganisationRow} from '../database/tables';
 import {ApiError, found} from '../lib/apiError';
@@ -16,13 +17,14 @@ export function organisationRow(organisation: Organisation): OrganisationRow {
   return {...organisation, languages: toJson(organisation.languages)};
 }
 
+const selectOrganisation = preparedRow<void, OrganisationRow>((db) =>
+  db.selectFrom('organisation').selectAll(),
+);
+
 export async function findOrganisation(
   db: Db,
 ): Promise<Organisation | undefined> {
-  const row = await db
-    .selectFrom('organisation')
-    .selectAll()
-    .executeTakeFirst();
+  const row = await selectOrganisation(db);
   return row && {...row, languages: fromJson(row.languages)};
 }
 

@@ -7,6 +7,7 @@ import {
 import type {KioskCaller} from '../access/caller';
 import {toFlag} from '../database/columns';
 import type {Db, Tx} from '../database/database';
+import {prepared} from '../database/prepared';
 import type {VisitRow} from '../database/tables';
 import {ApiError, found} from '../lib/apiError';
 import {readOrganisation} from '../organisation/organisation';
@@ -30,6 +31,13 @@ export async function newRound(
     dueAt: expiresAt,
   };
 }
+
+const insertVisit = prepared((db, visit: VisitRow) =>
+  db
+    .insertInto('visit')
+    .values(visit)
+    .onConflict((conflict) => conflict.column('id').doNothing()),
+);
 
 async function sentBefore(
   db: Db,
@@ -91,12 +99,7 @@ export async function createVisit(
     repliedBy: null,
     repliedAt: null,
   };
-  const {numInsertedOrUpdatedRows} = await db
-    .insertInto('visit')
-    .values(visit)
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .executeTakeFirstOrThrow();
-  if (!numInsertedOrUpdatedRows) {
+  if (!(await insertVisit(db, visit)).numAffectedRows) {
     return found(await sentBefore(db, kiosk, request.id));
   }
 

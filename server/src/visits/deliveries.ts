@@ -4,6 +4,7 @@ import type {Channel} from '@reception/core/api/staff';
 import {SECOND_MS} from '@reception/core/time/durations';
 import {usableChannels} from '@reception/core/visits/routing';
 import type {Tx} from '../database/database';
+import {prepared} from '../database/prepared';
 import type {DeliveryRow, VisitRow} from '../database/tables';
 import type {Services} from '../services';
 import type {Person} from '../staff/person';
@@ -36,6 +37,10 @@ export function targetsOf(recipients: Person[]): Target[] {
   );
 }
 
+const insertDeliveries = prepared((db, rows: DeliveryRow[]) =>
+  db.insertInto('delivery').values(rows),
+);
+
 /** They are born leased and linked, so that sending needs no second commit. */
 export async function queueDeliveries(
   services: Services,
@@ -59,7 +64,7 @@ export async function queueDeliveries(
     reason: null,
     error: null,
   }));
-  await tx.db.insertInto('delivery').values(rows).execute();
+  await insertDeliveries(tx.db, rows);
   const linked = await createReplyLinks(services, tx, rows);
   tx.publishHere(
     'deliveries.claimed',
@@ -76,15 +81,19 @@ const ENDINGS = {
   cancelled: {reason: 'visit_cancelled', error: 'The visitor left first.'},
 } satisfies Record<string, {reason: FailureReason; error: string}>;
 
+const failQueued = prepared(
+  (db, {visitId, ...why}: Pick<DeliveryRow, 'visitId' | 'reason' | 'error'>) =>
+    db
+      .updateTable('delivery')
+      .set({state: 'failed', leasedUntil: null, ...why})
+      .where('visitId', '=', visitId)
+      .where('state', '=', 'queued'),
+);
+
 export async function dropQueuedDeliveries(
   {db}: Tx,
   visitId: string,
   ending: keyof typeof ENDINGS,
 ): Promise<void> {
-  await db
-    .updateTable('delivery')
-    .set({state: 'failed', leasedUntil: null, ...ENDINGS[ending]})
-    .where('visitId', '=', visitId)
-    .where('state', '=', 'queued')
-    .execute();
+  await failQueued(db, {visitId, ...ENDINGS[ending]});
 }

@@ -1,31 +1,41 @@
 import {HOUR_MS} from '@reception/core/time/durations';
 import {NOTICE_INTERVAL_MS} from '@reception/core/visits/states';
 import type {Tx} from '../database/database';
+import {prepared} from '../database/prepared';
 import type {VisitRow} from '../database/tables';
 import {ApiError} from '../lib/apiError';
 import {readKiosk} from '../kiosks/kiosks';
 
 export const UNANSWERED_AT_DOOR_PER_HOUR = 5;
 
+const noteNotice = prepared(
+  (db, turn: {kioskId: string; now: number; before: number; after: number}) =>
+    db
+      .updateTable('kiosk')
+      .set({lastNoticeAt: turn.now})
+      .where('id', '=', turn.kioskId)
+      .where((eb) =>
+        eb('lastNoticeAt', '<=', turn.before).or(
+          'lastNoticeAt',
+          '>',
+          turn.after,
+        ),
+      ),
+);
+
 export async function takeNoticeTurn(
   {db}: Tx,
   kioskId: string,
   now: number,
 ): Promise<void> {
-  const {numUpdatedRows} = await db
-    .updateTable('kiosk')
-    .set({lastNoticeAt: now})
-    .where('id', '=', kioskId)
-    // A time far ahead means that the server's clock was put back.
-    .where((eb) =>
-      eb('lastNoticeAt', '<=', now - NOTICE_INTERVAL_MS).or(
-        'lastNoticeAt',
-        '>',
-        now + NOTICE_INTERVAL_MS,
-      ),
-    )
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n) {
+  // A time far ahead means that the server's clock was put back.
+  const turn = {
+    kioskId,
+    now,
+    before: now - NOTICE_INTERVAL_MS,
+    after: now + NOTICE_INTERVAL_MS,
+  };
+  if (!(await noteNotice(db, turn)).numAffectedRows) {
     const {lastNoticeAt} = await readKiosk(db, kioskId);
     throw new ApiError('too_soon', {
       retryAfterMs: lastNoticeAt + NOTICE_INTERVAL_MS - now,

@@ -1,5 +1,6 @@
 import {REPLY_LINK_LIFE_MS} from '@reception/core/visits/states';
 import type {Tx} from '../database/database';
+import {prepared, preparedRow} from '../database/prepared';
 import type {DeliveryRow, ReplyTokenRow} from '../database/tables';
 import {randomToken, signToken} from '../lib/tokens';
 import type {Services} from '../services';
@@ -8,6 +9,14 @@ export interface Linked {
   delivery: DeliveryRow;
   token: string;
 }
+
+const insertLinks = prepared((db, rows: ReplyTokenRow[]) =>
+  db.insertInto('replyToken').values(rows),
+);
+
+const linkByHash = preparedRow((db, hash: string) =>
+  db.selectFrom('replyToken').selectAll().where('hash', '=', hash),
+);
 
 /** Gives each Delivery a link of its own. Only the token's HMAC is stored. */
 export async function createReplyLinks(
@@ -26,7 +35,7 @@ export async function createReplyLinks(
     staffId: delivery.staffId,
     expiresAt: clock.now() + REPLY_LINK_LIFE_MS,
   }));
-  await db.insertInto('replyToken').values(rows).execute();
+  await insertLinks(db, rows);
   return linked;
 }
 
@@ -34,9 +43,5 @@ export function findReplyLink(
   {database, secret}: Services,
   token: string,
 ): Promise<ReplyTokenRow | undefined> {
-  return database.db
-    .selectFrom('replyToken')
-    .selectAll()
-    .where('hash', '=', signToken(secret, token))
-    .executeTakeFirst();
+  return linkByHash(database.db, signToken(secret, token));
 }

@@ -2,6 +2,7 @@ import type {FailureReason} from '@reception/core/api/deliveries';
 import {pushFallback} from '@reception/core/visits/routing';
 import {canBeAnswered, REACHED_FROM} from '@reception/core/visits/states';
 import type {Db, Tx} from '../database/database';
+import {preparedRow, preparedRows} from '../database/prepared';
 import type {DeliveryRow, VisitRow} from '../database/tables';
 import {found} from '../lib/apiError';
 import type {Services} from '../services';
@@ -21,37 +22,56 @@ export type Outcome =
 
 const MAX_ERROR_LENGTH = 300;
 
+const updateDelivery = preparedRow(
+  (
+    db,
+    {
+      id,
+      change,
+      from,
+    }: {id: string; change: Partial<DeliveryRow>; from: DeliveryRow['state'][]},
+  ) =>
+    db
+      .updateTable('delivery')
+      .set(change)
+      .where('id', '=', id)
+      .where('state', 'in', from)
+      .returningAll(),
+);
+
+const deliveriesOfRound = preparedRows(
+  (db, {id, round}: Pick<VisitRow, 'id' | 'round'>) =>
+    db
+      .selectFrom('delivery')
+      .select('state')
+      .where('visitId', '=', id)
+      .where('round', '=', round),
+);
+
 export function recordOutcome(
   {db}: Tx,
   id: string,
   outcome: Outcome,
 ): Promise<DeliveryRow | undefined> {
   const failure = outcome.state === 'failed' ? outcome : undefined;
-  return db
-    .updateTable('delivery')
-    .set({
+  return updateDelivery(db, {
+    id,
+    from: failure?.late ? ['queued', 'sent'] : ['queued'],
+    change: {
       state: outcome.state,
       leasedUntil: null,
       providerId: outcome.state === 'sent' ? outcome.providerId : undefined,
       reason: failure?.reason,
       error: failure?.error.replaceAll('\0', '').slice(0, MAX_ERROR_LENGTH),
-    })
-    .where('id', '=', id)
-    .where('state', 'in', failure?.late ? ['queued', 'sent'] : ['queued'])
-    .returningAll()
-    .executeTakeFirst();
+    },
+  });
 }
 
 async function reachOf(
   db: Db,
   {id, round}: VisitRow,
 ): Promise<VisitRow['reach']> {
-  const rows = await db
-    .selectFrom('delivery')
-    .select('state')
-    .where('visitId', '=', id)
-    .where('round', '=', round)
-    .execute();
+  const rows = await deliveriesOfRound(db, {id, round});
   if (rows.some(({state}) => state === 'sent')) {
     return 'delivered';
   }
@@ -81,7 +101,7 @@ export async function settleDelivery(
   {id, visitId}: Pick<DeliveryRow, 'id' | 'visitId'>,
   outcome: Outcome,
 ): Promise<void> {
-  const visit = found(await lockVisit(tx, visitId));
+  const visit = found(await lockVisit(tx.db, visitId));
   const delivery = await recordOutcome(tx, id, outcome);
   if (!delivery) {
     return;

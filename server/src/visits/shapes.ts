@@ -4,6 +4,7 @@ import {canBeAnswered, LATE_REPLY_MS} from '@reception/core/visits/states';
 import groupBy from 'lodash/groupBy';
 import {fromJson} from '../database/columns';
 import type {Db} from '../database/database';
+import {preparedRows} from '../database/prepared';
 import type {DeliveryRow, VisitRow} from '../database/tables';
 import {found} from '../lib/apiError';
 import {iso} from '../lib/clock';
@@ -38,6 +39,16 @@ export function toKioskVisit(row: VisitRow): Visit {
   };
 }
 
+const deliveriesOf = preparedRows((db, visitIds: string[]) =>
+  db
+    .selectFrom('delivery')
+    .selectAll()
+    .where('visitId', 'in', visitIds)
+    .orderBy('round')
+    .orderBy('staffId')
+    .orderBy('channel'),
+);
+
 export async function toStaffVisits(
   db: Db,
   rows: VisitRow[],
@@ -45,18 +56,10 @@ export async function toStaffVisits(
   if (rows.length === 0) {
     return [];
   }
-  const deliveries = await db
-    .selectFrom('delivery')
-    .selectAll()
-    .where(
-      'visitId',
-      'in',
-      rows.map(({id}) => id),
-    )
-    .orderBy('round')
-    .orderBy('staffId')
-    .orderBy('channel')
-    .execute();
+  const deliveries = await deliveriesOf(
+    db,
+    rows.map(({id}) => id),
+  );
   const names = await readNames(db, [
     ...rows.flatMap(({hostId, repliedBy}) => [hostId, repliedBy]),
     ...deliveries.map(({staffId}) => staffId),

@@ -32,7 +32,7 @@ export async function escalateVisit(
   id: string,
 ): Promise<VisitRow> {
   const now = services.clock.now();
-  const visit = found(await lockVisit(tx, id));
+  const visit = found(await lockVisit(tx.db, id));
   if (visit.round > 0) {
     return visit;
   }

@@ -1,5 +1,6 @@
 import type {VisitState} from '@reception/core/visits/states';
-import type {Db, Tx} from '../database/database';
+import type {Tx} from '../database/database';
+import {preparedRow} from '../database/prepared';
 import type {VisitRow} from '../database/tables';
 
 declare module '../database/bus' {
@@ -9,13 +10,27 @@ declare module '../database/bus' {
   }
 }
 
-export function findVisit(db: Db, id: string): Promise<VisitRow | undefined> {
-  return db
-    .selectFrom('visit')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
-}
+export const findVisit = preparedRow((db, id: string) =>
+  db.selectFrom('visit').selectAll().where('id', '=', id),
+);
+
+const updateVisit = preparedRow(
+  (
+    db,
+    {
+      id,
+      change,
+      from,
+    }: {id: string; change: Partial<VisitRow>; from?: readonly VisitState[]},
+  ) => {
+    const update = db
+      .updateTable('visit')
+      .set((eb) => ({...change, version: eb('version', '+', 1)}))
+      .where('id', '=', id)
+      .returningAll();
+    return from ? update.where('state', 'in', from) : update;
+  },
+);
 
 /**
  * The one way that a visit changes: a conditional update that also locks it until the commit.
@@ -27,23 +42,17 @@ export function changeVisit(
   change: Partial<VisitRow>,
   from?: readonly VisitState[],
 ): Promise<VisitRow | undefined> {
-  const update = db
-    .updateTable('visit')
-    .set((eb) => ({...change, version: eb('version', '+', 1)}))
-    .where('id', '=', id)
-    .returningAll();
-  return (from ? update.where('state', 'in', from) : update).executeTakeFirst();
+  return updateVisit(db, {id, change, from});
 }
 
 /** An update that changes nothing is the row lock that both databases have. */
-export function lockVisit({db}: Tx, id: string): Promise<VisitRow | undefined> {
-  return db
+export const lockVisit = preparedRow((db, id: string) =>
+  db
     .updateTable('visit')
     .set((eb) => ({version: eb.ref('version')}))
     .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirst();
-}
+    .returningAll(),
+);
 
 export function announce(tx: Tx, visit: VisitRow): VisitRow {
   tx.publish('visit.changed', visit);
