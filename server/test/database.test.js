@@ -2,7 +2,9 @@ import {expect, test} from 'vitest';
 import {preparedRows} from '../src/database/prepared';
 import {startOffice} from './support/office.js';
 
-const attempt = (key) => ({key, count: 1, resetAt: Number.MAX_SAFE_INTEGER});
+// So far ahead that housekeeping leaves the rows alone.
+const FAR = 1e15;
+const attempt = (key) => ({key, count: 1, resetAt: FAR});
 
 test('of writes that arrive together, a failing one undoes only itself and sends no event', async () => {
   const {db, write, bus} = (await startOffice({setUp: false})).services
@@ -44,18 +46,21 @@ test('a prepared query follows the keys, gaps and list lengths of each input', a
   );
 
   expect(
-    await update(db, {change: {count: 2, resetAt: 3}, keys: ['a']}),
-  ).toEqual([{key: 'a', count: 2, resetAt: 3}]);
+    await update(db, {change: {count: 2, resetAt: FAR + 3}, keys: ['a']}),
+  ).toEqual([{key: 'a', count: 2, resetAt: FAR + 3}]);
   expect(
-    await update(db, {change: {count: 4, resetAt: 5}, keys: ['b']}),
-  ).toEqual([{key: 'b', count: 4, resetAt: 5}]);
+    await update(db, {change: {count: 4, resetAt: FAR + 5}, keys: ['b']}),
+  ).toEqual([{key: 'b', count: 4, resetAt: FAR + 5}]);
   expect(
-    await update(db, {change: {resetAt: 6, count: 7}, keys: ['b']}),
-  ).toEqual([{key: 'b', count: 7, resetAt: 6}]);
+    await update(db, {change: {resetAt: FAR + 6, count: 7}, keys: ['b']}),
+  ).toEqual([{key: 'b', count: 7, resetAt: FAR + 6}]);
   expect(
-    await update(db, {change: {count: undefined, resetAt: 8}, keys: ['a']}),
-  ).toEqual([{key: 'a', count: 2, resetAt: 8}]);
+    await update(db, {
+      change: {count: undefined, resetAt: FAR + 8},
+      keys: ['a'],
+    }),
+  ).toEqual([{key: 'a', count: 2, resetAt: FAR + 8}]);
   expect(
-    await update(db, {change: {count: 9, resetAt: 9}, keys: ['a', 'c']}),
+    await update(db, {change: {count: 9, resetAt: FAR + 9}, keys: ['a', 'c']}),
   ).toHaveLength(2);
 });
