@@ -11,15 +11,37 @@ export interface Match {
 
 const nameKey = (person: Named): string => fold(fullName(person));
 
-function byName<Person extends Named>(people: Person[]): Map<string, Person[]> {
-  const groups = new Map<string, Person[]>();
-  for (const person of people) {
-    const key = nameKey(person);
-    const group = groups.get(key) ?? [];
-    group.push(person);
-    groups.set(key, group);
+/** Remembers two of each kind, which is enough to tell one from several. */
+function index<Item>(
+  items: Item[],
+  keysOf: (item: Item) => string[],
+): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    for (const key of keysOf(item)) {
+      groups.set(key, [item, ...(groups.get(key) ?? []).slice(0, 1)]);
+    }
   }
   return groups;
+}
+
+// A row with a new address is another person, unless this one has none or has the same phone.
+// An address that someone signs in with is never replaced.
+function keysOfKnown(known: KnownPerson): string[] {
+  const name = nameKey(known);
+  if (!known.email) {
+    return [name, `${name}\nno address`];
+  }
+  return known.phone && !known.authUserId
+    ? [name, `${name}\n${known.phone}`]
+    : [name];
+}
+
+function keysOfRow(person: FilePerson): string[] {
+  const name = nameKey(person);
+  return person.email
+    ? [`${name}\nno address`, `${name}\n${person.phone}`]
+    : [name];
 }
 
 /** Finds each row's person, by e-mail address and else by name. Nobody is given to two rows. */
@@ -29,15 +51,19 @@ export function matchPeople(
 ): Match[] {
   const staffByEmail = new Map(staff.map((known) => [known.email, known]));
   const emailsInFile = new Set(people.map(({email}) => email));
-  const unclaimed = byName(
+  const unclaimed = index(
     staff.filter(
       (known) =>
         known.subCompanyId === subCompanyId &&
         !(known.email && emailsInFile.has(known.email)),
     ),
+    keysOfKnown,
   );
   const {distinct, repeats} = dropRepeats(people);
-  const rowsByName = byName(distinct.filter(({fault}) => !fault));
+  const rowsByName = index(
+    distinct.filter(({fault}) => !fault),
+    (person) => [nameKey(person)],
+  );
 
   function match(person: FilePerson): Match {
     const {email, fault} = person;
@@ -54,11 +80,10 @@ export function matchPeople(
             : undefined),
       };
     }
-    const key = nameKey(person);
-    const candidates = (unclaimed.get(key) ?? []).filter((known) =>
-      couldBe(person, known),
+    const candidates = keysOfRow(person).flatMap(
+      (key) => unclaimed.get(key) ?? [],
     );
-    const namesakesInFile = (rowsByName.get(key)?.length ?? 0) > 1;
+    const namesakesInFile = (rowsByName.get(nameKey(person))?.length ?? 0) > 1;
     const unclear =
       candidates.length > 1 ||
       (namesakesInFile && (!email || candidates.length > 0));
@@ -70,12 +95,6 @@ export function matchPeople(
   return [...distinct.map(match), ...repeats].sort(
     (one, other) => one.person.row - other.person.row,
   );
-}
-
-/** Another address means another person, unless the phone is the same. A sign-in address never changes. */
-function couldBe(person: FilePerson, known: KnownPerson): boolean {
-  const samePhone = Boolean(person.phone) && person.phone === known.phone;
-  return !person.email || !known.email || (samePhone && !known.authUserId);
 }
 
 function dropRepeats(people: FilePerson[]): {
