@@ -9,6 +9,9 @@ import mobileExamples from 'libphonenumber-js/mobile/examples';
 const INVISIBLE = /\p{Cf}/gu;
 // A leading apostrophe is how a spreadsheet is told to keep a cell as text.
 const PREFIX = /^(['’]|tel:)\s*/i;
+// A spreadsheet took it for a quantity, but lost no digit: 701740605.0 or 701,740,605.
+const ZERO_DECIMALS = /(?<=^\+?\d{7,})[.,]00?$/;
+const THOUSANDS = /^\d{1,3}(,\d{3})+$/;
 // No letters: neither an extension nor a number that a spreadsheet rounded to 4.67017E+10 can be dialled.
 const DIALLABLE = /^[\p{Nd}\p{Pd}\s+−()./]+$/u;
 
@@ -18,7 +21,9 @@ export function readPhone(text: string, country: string | null): string | null {
     .normalize('NFKC')
     .replace(INVISIBLE, '')
     .trim()
-    .replace(PREFIX, '');
+    .replace(PREFIX, '')
+    .replace(ZERO_DECIMALS, '')
+    .replace(THOUSANDS, (digits) => digits.replaceAll(',', ''));
   if (!DIALLABLE.test(typed)) {
     return null;
   }
