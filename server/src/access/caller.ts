@@ -2,6 +2,7 @@ import type {Language} from '@reception/core/text/languages';
 import type {Covering} from '@reception/core/visits/routing';
 import {fromJson} from '../database/columns';
 import type {Db} from '../database/database';
+import {preparedRow} from '../database/prepared';
 import type {KioskRow} from '../database/tables';
 import {hashToken, randomToken} from '../lib/tokens';
 
@@ -47,6 +48,28 @@ export function kioskCaller(row: KioskRow): KioskCaller {
   };
 }
 
+const kioskByToken = preparedRow((db, hash: string) =>
+  db.selectFrom('kiosk').selectAll().where('tokenHash', '=', hash),
+);
+
+const personByToken = preparedRow(
+  (db, {hash, now}: {hash: string; now: number}) =>
+    db
+      .selectFrom('sessionToken')
+      .innerJoin('staff', 'staff.id', 'staffId')
+      .select([
+        'id',
+        'sessionId',
+        'role',
+        'subCompanyId',
+        'receptionFor',
+        'language',
+      ])
+      .where('hash', '=', hash)
+      .where('kind', '=', 'access')
+      .where('expiresAt', '>', now),
+);
+
 /** Tokens are looked up on every request, so that withdrawing one takes effect at once. */
 export async function identify(
   db: Db,
@@ -55,28 +78,10 @@ export async function identify(
 ): Promise<Caller | null> {
   const hash = hashToken(token);
   if (token.startsWith(KIOSK_PREFIX)) {
-    const kiosk = await db
-      .selectFrom('kiosk')
-      .selectAll()
-      .where('tokenHash', '=', hash)
-      .executeTakeFirst();
+    const kiosk = await kioskByToken(db, hash);
     return kiosk ? kioskCaller(kiosk) : null;
   }
-  const person = await db
-    .selectFrom('sessionToken')
-    .innerJoin('staff', 'staff.id', 'staffId')
-    .select([
-      'id',
-      'sessionId',
-      'role',
-      'subCompanyId',
-      'receptionFor',
-      'language',
-    ])
-    .where('hash', '=', hash)
-    .where('kind', '=', 'access')
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
+  const person = await personByToken(db, {hash, now});
   return person
     ? {...person, kind: 'staff', receptionFor: fromJson(person.receptionFor)}
     : null;

@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import {MINUTE_MS} from '@reception/core/time/durations';
 import Fastify, {
@@ -10,6 +9,7 @@ import {
   jsonSchemaTransform,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import {ApiError} from '../lib/apiError';
 import type {Settings} from '../lib/settings';
 import {VERSION} from '../lib/version';
@@ -43,7 +43,7 @@ function readBodies(app: FastifyInstance): void {
 }
 
 function secureHeaders(app: FastifyInstance, {sentryDsn}: Settings): void {
-  app.register(helmet, {
+  const setHeaders = helmet({
     // HTTPS is the proxy's matter: plain HTTP on a LAN must keep working.
     strictTransportSecurity: false,
     crossOriginOpenerPolicy: false,
@@ -65,6 +65,10 @@ function secureHeaders(app: FastifyInstance, {sentryDsn}: Settings): void {
       },
     },
   });
+  // Not through @fastify/helmet, which builds all this anew for each request.
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 }
 
 /** Fastify with all that every route shares: limits, headers, rights, errors and OpenAPI. */
