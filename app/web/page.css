@@ -28,6 +28,7 @@ body {
 input,
 textarea {
   outline: none;
+  text-overflow: ellipsis;
 }
 
 /* A closed drawer is only off screen. Once it has slid away, Tab must skip it. */

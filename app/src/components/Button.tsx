@@ -20,13 +20,12 @@ const KINDS = {
   outline: {ink: 'text', fill: 'card', edge: 'outline'},
   text: {ink: 'brandDeep', fill: 'clear'},
   danger: {ink: 'white', fill: 'danger'},
-  light: {ink: 'brandDeep', fill: 'white'},
 } satisfies Record<string, Paint>;
 
 const DISABLED: Paint = {ink: 'muted', fill: 'line'};
 const DISABLED_TEXT: Paint = {ink: 'outline', fill: 'clear'};
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   kind?: keyof typeof KINDS;

@@ -1,9 +1,9 @@
 import {HOUR_MS} from '@reception/core/time/durations';
 import {inZone, type Time} from '@reception/core/time/zones';
 import type {ReactElement} from 'react';
-import {ClockField} from './ClockField';
+import {ClockField} from './clock/ClockField';
 import type {InputProps} from './Field';
-import {CLOCK_FORMATS, INCOMPLETE} from './wallClock';
+import {CLOCK_FORMATS, INCOMPLETE} from './clock/wallClock';
 
 interface Props extends InputProps<string | null> {
   timezone: string;

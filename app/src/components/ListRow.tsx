@@ -8,6 +8,7 @@ import {useScale} from './scale';
 import {Stack} from './Stack';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useIsWide} from './useIsWide';
 
 export interface ListRowProps {
   title: string;
@@ -39,7 +40,8 @@ export function ListRow({
   onPress,
   testID,
 }: ListRowProps): ReactElement {
-  const {padding, gap, target} = useScale();
+  const {padding, gap, target, font} = useScale();
+  const isWide = useIsWide();
   const mainStyle = [
     styles.main,
     {paddingHorizontal: padding, gap, minHeight: target},
@@ -49,13 +51,17 @@ export function ListRow({
       {avatar && <Avatar {...avatar} />}
       <Stack gap={1.5} style={styles.body}>
         <View style={styles.lines}>
-          <View style={styles.words}>
-            <Stack row gap={2}>
-              {beforeTitle}
+          <View style={[styles.words, isWide && styles.besideChip]}>
+            <View style={styles.title}>
+              {beforeTitle ? (
+                <View style={[styles.firstLine, {height: font.body * 1.4}]}>
+                  {beforeTitle}
+                </View>
+              ) : null}
               <Text bold style={styles.shrinking}>
                 {titleContent ?? title}
               </Text>
-            </Stack>
+            </View>
             {detail ? (
               <Text variant="detail" color="muted">
                 {detail}
@@ -115,6 +121,9 @@ const styles = StyleSheet.create({
     rowGap: theme.space(1),
   },
   words: {flexGrow: 1, flexShrink: 1},
+  besideChip: {flexBasis: '50%'},
+  title: {flexDirection: 'row', gap: theme.space(2)},
+  firstLine: {justifyContent: 'center'},
   shrinking: {flexShrink: 1},
   trailing: {
     flexDirection: 'row',

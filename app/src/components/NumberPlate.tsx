@@ -1,5 +1,11 @@
-import type {PropsWithChildren, ReactElement} from 'react';
-import {StyleSheet, type TextStyle, View} from 'react-native';
+import sum from 'lodash/sum';
+import {type PropsWithChildren, type ReactElement, useState} from 'react';
+import {
+  type LayoutChangeEvent,
+  StyleSheet,
+  type TextStyle,
+  View,
+} from 'react-native';
 import {theme, type Color} from 'theme/theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -10,18 +16,35 @@ interface FrameProps {
   edge?: Color;
 }
 
-export function plateLettering(size: number): TextStyle {
+/** In ems, with its spacing, in the widest of the systems' bold typefaces. */
+const widthOf = (letter: string): number =>
+  'MW'.includes(letter) ? 1.16 : 0.8;
+
+/** For the text in a plate's frame. It shrinks when it would not fit on its line. */
+export function usePlateLettering(
+  plate: string,
+  size: number,
+): {style: TextStyle; onLayout: (event: LayoutChangeEvent) => void} {
+  const [width, setWidth] = useState(Infinity);
+  const margin = size * 0.2;
+  const ems = sum([...plate].map(widthOf));
+  const fitting = (width - 2 * margin) / ems;
+  const fontSize = Math.max(size / 2, Math.min(size, Math.floor(fitting)));
   return {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 0,
-    paddingHorizontal: size * 0.25,
-    paddingVertical: size * 0.15,
-    color: theme.colors.text,
-    fontSize: size,
-    fontWeight: '700',
-    letterSpacing: size * 0.04,
-    textAlign: 'center',
+    onLayout: ({nativeEvent}) => setWidth(nativeEvent.layout.width || Infinity),
+    style: {
+      flexGrow: 1,
+      flexShrink: 1,
+      width: Math.ceil(ems * size + 2 * margin),
+      minWidth: 0,
+      paddingHorizontal: margin,
+      paddingVertical: size * 0.15 + (size - fontSize) * 0.6,
+      color: theme.colors.text,
+      fontSize,
+      fontWeight: '700',
+      letterSpacing: fontSize * 0.04,
+      textAlign: 'center',
+    },
   };
 }
 
@@ -60,7 +83,7 @@ export function NumberPlate({
       <Text
         variant="display"
         testID="ticket-plate"
-        style={plateLettering(size)}>
+        {...usePlateLettering(plate, size)}>
         {plate}
       </Text>
     </PlateFrame>

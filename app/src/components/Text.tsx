@@ -8,7 +8,7 @@ import type {TextVariant} from 'theme/scales';
 import {theme, type Color} from 'theme/theme';
 import {useScale} from './scale';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: Color;
   bold?: boolean;
@@ -45,7 +45,8 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  wrapping: {maxWidth: '100%'},
+  // Without the minimum, a browser lets one long word push out of a row.
+  wrapping: {minWidth: 0, maxWidth: '100%'},
   bold: {fontWeight: '700'},
   center: {textAlign: 'center'},
 });

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {ClockField} from './ClockField';
+import {ClockField} from './clock/ClockField';
 import type {InputProps} from './Field';
 
 /** Its value is `HH:mm`. */

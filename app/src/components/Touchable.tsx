@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 
-export interface TouchableProps extends Pick<
+interface TouchableProps extends Pick<
   PressableProps,
   | 'role'
   | 'aria-label'

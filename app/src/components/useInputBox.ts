@@ -15,7 +15,7 @@ export function useInputBox({focused, invalid}: State): ViewStyle {
   return {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: theme.space(2),
+    gap: target / 6,
     minHeight: target,
     paddingLeft: target / 4,
     borderWidth: 1,

@@ -4,9 +4,9 @@ import {theme} from 'theme/theme';
 
 /** Spins only for a load that a pull started, not for those that live events cause. */
 export function usePullToRefresh(
-  onRefresh: (() => void) | undefined,
+  onRefresh: () => void,
   loading: boolean,
-): ReactElement<RefreshControlProps> | undefined {
+): ReactElement<RefreshControlProps> {
   const [pulled, setPulled] = useState(false);
   useEffect(() => {
     if (!loading) {
@@ -15,16 +15,14 @@ export function usePullToRefresh(
   }, [loading, pulled]);
 
   return (
-    onRefresh && (
-      <RefreshControl
-        refreshing={pulled}
-        colors={[theme.colors.brand]}
-        tintColor={theme.colors.brand}
-        onRefresh={() => {
-          setPulled(true);
-          onRefresh();
-        }}
-      />
-    )
+    <RefreshControl
+      refreshing={pulled}
+      colors={[theme.colors.brand]}
+      tintColor={theme.colors.brand}
+      onRefresh={() => {
+        setPulled(true);
+        onRefresh();
+      }}
+    />
   );
 }

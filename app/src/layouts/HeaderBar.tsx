@@ -9,10 +9,11 @@ interface Props {
   title: string;
   left?: ReactNode;
   right?: ReactNode;
+  centred?: boolean;
 }
 
 /** The orange bar at the top of staff and kiosk screens. */
-export function HeaderBar({title, left, right}: Props): ReactElement {
+export function HeaderBar({title, left, right, centred}: Props): ReactElement {
   const {target} = useScale();
   const insets = useSafeAreaInsets();
   return (
@@ -27,15 +28,17 @@ export function HeaderBar({title, left, right}: Props): ReactElement {
       ]}>
       <StatusBar barStyle="light-content" />
       <View style={[styles.bar, {minHeight: target + theme.space(2)}]}>
-        {left}
+        {centred ? <View style={styles.side}>{left}</View> : left}
         <Text
           role="heading"
           variant="title"
           color="white"
-          style={[styles.title, !left && styles.alone]}>
+          style={
+            centred ? styles.middle : [styles.title, !left && styles.alone]
+          }>
           {title}
         </Text>
-        {right}
+        {centred ? <View style={styles.side}>{right}</View> : right}
       </View>
     </View>
   );
@@ -54,5 +57,7 @@ const styles = StyleSheet.create({
     paddingRight: theme.space(2),
     paddingVertical: theme.space(1),
   },
+  side: {flex: 1, flexDirection: 'row'},
+  middle: {flex: 3, textAlign: 'center'},
   alone: {paddingLeft: theme.space(5)},
 });

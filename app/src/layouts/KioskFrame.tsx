@@ -15,24 +15,18 @@ import {Page, type PageProps} from './Page';
 interface Header {
   title: string;
   onBack?: () => void;
-  backLabel?: string;
-  right?: ReactNode;
 }
 
-interface Props extends Pick<PageProps, 'children' | 'footer' | 'scroll'> {
+interface Props extends PageProps {
   /** A slim header over grey. Without one the screen wears the office's background. */
   header?: Header;
   backgroundUrl?: string | null;
   banner?: ReactNode;
 }
 
-function BackButton({
-  label,
-  onPress,
-}: {
-  label: string;
-  onPress: () => void;
-}): ReactElement {
+function BackButton({onPress}: {onPress: () => void}): ReactElement {
+  const {t} = useTranslation();
+  const label = t('common.back');
   const {target, radius} = useScale();
   const isWide = useIsWide();
   return (
@@ -55,7 +49,7 @@ export function KioskFrame({
   banner,
   ...page
 }: Props): ReactElement {
-  const {t} = useTranslation();
+  const isWide = useIsWide();
   const {top} = useSafeAreaInsets();
   return (
     <KioskScale>
@@ -63,15 +57,8 @@ export function KioskFrame({
         {header ? (
           <HeaderBar
             title={header.title}
-            right={header.right}
-            left={
-              header.onBack && (
-                <BackButton
-                  label={header.backLabel ?? t('common.back')}
-                  onPress={header.onBack}
-                />
-              )
-            }
+            centred={isWide}
+            left={header.onBack && <BackButton onPress={header.onBack} />}
           />
         ) : (
           <>

@@ -1,11 +1,10 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {KeyboardSpace} from 'components/KeyboardSpace';
 import {useScale} from 'components/scale';
 import {Stack} from 'components/Stack';
 import {usePageColumn} from 'components/usePageColumn';
-import {usePullToRefresh} from 'components/usePullToRefresh';
 import {theme} from 'theme/theme';
 
 export interface PageProps {
@@ -14,21 +13,32 @@ export interface PageProps {
   footer?: ReactNode;
   /** Turn it off when the content is a list that scrolls by itself. */
   scroll?: boolean;
-  onRefresh?: () => void;
-  refreshing?: boolean;
+}
+
+function Scroller({children}: {children: ReactNode}): ReactElement {
+  const {gap} = useScale();
+  const [height, setHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      // A page with no control in it can be scrolled by keyboard only if it takes the focus.
+      tabIndex={contentHeight > height ? 0 : undefined}
+      onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
+      onContentSizeChange={(_width, total) => setContentHeight(total)}
+      contentContainerStyle={[usePageColumn(), styles.content, {gap}]}>
+      {children}
+    </ScrollView>
+  );
 }
 
 export function Page({
   children,
   footer,
   scroll = true,
-  onRefresh,
-  refreshing = false,
 }: PageProps): ReactElement {
-  const {gap} = useScale();
   const column = usePageColumn();
   const {bottom, left, right} = useSafeAreaInsets();
-  const refreshControl = usePullToRefresh(onRefresh, refreshing);
   return (
     <KeyboardSpace>
       <View
@@ -37,16 +47,7 @@ export function Page({
           {paddingLeft: left, paddingRight: right},
           !footer && {paddingBottom: bottom},
         ]}>
-        {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            contentContainerStyle={[column, styles.content, {gap}]}>
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
+        {scroll ? <Scroller>{children}</Scroller> : children}
       </View>
       {footer ? (
         <View style={[styles.foot, {paddingBottom: bottom}]}>

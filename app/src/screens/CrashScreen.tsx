@@ -4,6 +4,7 @@ import {StateMessage} from 'components/StateMessage';
 import {KioskFrame} from 'layouts/KioskFrame';
 import {type ReactElement, useCallback, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {reloadCode} from 'services/recovery';
 import {useAppDispatch, useAppSelector} from 'store/hooks';
 import {wentHome} from 'store/kiosk/slice';
@@ -39,13 +40,17 @@ export function CrashScreen({onRecovered}: Props): ReactElement {
 
   return (
     <KioskFrame header={{title: t('common.appName')}}>
-      <StateMessage
-        icon="alert-circle-outline"
-        tone="danger"
-        title={t('crash.title')}
-        hint={isKiosk ? t('crash.restarting') : undefined}>
-        <Button label={t('crash.restart')} onPress={restart} />
-      </StateMessage>
+      <View style={styles.middle}>
+        <StateMessage
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t('crash.title')}
+          hint={isKiosk ? t('crash.restarting') : undefined}>
+          <Button label={t('crash.restart')} onPress={restart} />
+        </StateMessage>
+      </View>
     </KioskFrame>
   );
 }
+
+const styles = StyleSheet.create({middle: {marginVertical: 'auto'}});

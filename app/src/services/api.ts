@@ -11,7 +11,7 @@ import {
 import {exchange, type ExchangeOptions, type Parts} from 'services/http';
 import {serverAddress} from 'services/server';
 
-export type RequestOptions = Pick<ExchangeOptions, 'signal' | 'timeoutMs'>;
+type RequestOptions = Pick<ExchangeOptions, 'signal' | 'timeoutMs'>;
 
 /** The parts may be left out when the endpoint has none. */
 export type RequestArguments<E extends Endpoint> =

@@ -16,7 +16,7 @@ import {serverAddress} from 'services/server';
 
 const READY_WITHIN_MS = 10 * SECOND_MS;
 
-export type ServerEvent = KioskEvent | StaffEvent;
+type ServerEvent = KioskEvent | StaffEvent;
 
 export type SocketNews =
   /** Also sent on return to the foreground, when events may have been missed. */

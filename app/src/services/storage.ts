@@ -18,7 +18,7 @@ export const sessionStorage = open('session');
 /** The kiosk's copy of the staff list. Emptied when the session ends. */
 export const directoryStorage = open('directory');
 
-export interface Remembered<Value> {
+interface Remembered<Value> {
   read(): Promise<Value | null>;
   write(value: Value): Promise<void>;
   forget(): Promise<void>;

@@ -133,6 +133,16 @@ test('a host who cannot be notified again leads to reception, with the name kept
   });
 });
 
+test('when reception too cannot be notified again, the visitor is told', async () => {
+  const lobby = await openLobby();
+  lobby.server.on(visitApi.create, refuse('host_limit', {retryAfterSec: 900}));
+  await sendNotice();
+  await press('Contact reception');
+  expect(screen.queryByText(/Could not reach|several times/)).toBeNull();
+  await press('Send');
+  expect(screen.getByText(/Could not reach reception/)).toBeOnTheScreen();
+});
+
 test("the countdown is right after the tablet's clock has jumped", async () => {
   const lobby = await openLobby();
   const {createdAt, expiresAt} = visit();

@@ -1,6 +1,6 @@
 import type {TFunction} from 'i18next';
 import type * as z from 'zod';
-import {INCOMPLETE} from 'components/wallClock';
+import {INCOMPLETE} from 'components/clock/wallClock';
 
 type Issue = z.core.$ZodIssue;
 

@@ -22,7 +22,7 @@ export interface Refusal {
   field?: string;
 }
 
-export interface BoundField<Value> {
+interface BoundField<Value> {
   value: Value;
   /** An emptied field reports `null`, which the schema then judges. */
   onChange: (value: Value | null) => void;

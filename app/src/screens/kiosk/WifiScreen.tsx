@@ -5,6 +5,7 @@ import {Choice} from 'components/Choice';
 import {QrCode} from 'components/QrCode';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
+import {useIsWide} from 'components/useIsWide';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
@@ -14,12 +15,18 @@ import {KioskPage} from './components/KioskPage';
 import {useGoHome} from './useGoHome';
 
 const CODE_SIZE = 320;
+const SMALL_CODE_SIZE = 220;
+/** Up to this many characters fit on a line at the largest size. */
+const SHORT_TEXT = 16;
 
 function Detail({label, text}: {label: string; text: string}): ReactElement {
   return (
     <View>
       <Text color="muted">{label}</Text>
-      <Text variant="heading" style={styles.exact}>
+      <Text
+        variant={text.length > SHORT_TEXT ? 'body' : 'heading'}
+        bold
+        style={styles.exact}>
         {text}
       </Text>
     </View>
@@ -28,11 +35,12 @@ function Detail({label, text}: {label: string; text: string}): ReactElement {
 
 function Network({ssid, password}: WifiNetwork): ReactElement {
   const {t} = useTranslation();
+  const isWide = useIsWide();
   return (
-    <Stack row wrap center gap={8}>
+    <Stack row wrap center gap={isWide ? 8 : 1}>
       <QrCode
         testID="wifi-code"
-        size={CODE_SIZE}
+        size={isWide ? CODE_SIZE : SMALL_CODE_SIZE}
         value={wifiJoinCode(ssid, password)}
         label={t('kiosk.wifi.code', {network: ssid})}
       />
@@ -59,21 +67,23 @@ export function WifiScreen(): ReactElement {
     <KioskPage
       title={t('kiosk.wifi.title')}
       footer={<Button label={t('common.done')} onPress={goHome} />}>
-      {networks.length > 1 && (
-        <Choice
-          label={t('kiosk.wifi.whose')}
-          options={networks.map(({id, owner}) => ({value: id, label: owner}))}
-          value={network?.id}
-          onChange={setChosenId}
-        />
-      )}
-      <Card style={styles.centred}>
-        {network ? (
-          <Network {...network} />
-        ) : (
-          <Text>{t('errors.not_found')}</Text>
+      <Stack style={styles.centred}>
+        {networks.length > 1 && (
+          <Choice
+            label={t('kiosk.wifi.whose')}
+            options={networks.map(({id, owner}) => ({value: id, label: owner}))}
+            value={network?.id}
+            onChange={setChosenId}
+          />
         )}
-      </Card>
+        <Card>
+          {network ? (
+            <Network {...network} />
+          ) : (
+            <Text>{t('errors.not_found')}</Text>
+          )}
+        </Card>
+      </Stack>
     </KioskPage>
   );
 }

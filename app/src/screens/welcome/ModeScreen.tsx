@@ -26,7 +26,7 @@ export function ModeScreen(): ReactElement {
           />
         )
       }>
-      {organisation && <Text color="muted">{organisation.name}</Text>}
+      {organisation && <Text bold>{organisation.name}</Text>}
       {organisation === null && (
         <Card flush>
           <ListRow

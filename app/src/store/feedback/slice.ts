@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {ApiErrorCode} from 'services/apiError';
 
-export type Feedback = {text: string} | {errorCode: ApiErrorCode};
+type Feedback = {text: string} | {errorCode: ApiErrorCode};
 
 const initialState: {current: Feedback | null} = {current: null};
 

@@ -1,5 +1,5 @@
 import type {KioskConfig} from '@reception/core/api/kiosks';
-import type {Language} from '@reception/core/text/languages';
+import {type Language, pickText} from '@reception/core/text/languages';
 import {createSelector} from '@reduxjs/toolkit';
 import type {RootState} from 'store/rootReducer';
 
@@ -16,6 +16,25 @@ export function selectKioskConfig({kiosk}: RootState): KioskConfig {
 
 export const selectVisitorLanguage = (state: RootState): Language =>
   state.kiosk.language ?? selectKioskConfig(state).organisation.defaultLanguage;
+
+/** A kiosk with several sub-companies wears the first one's branding. */
+export const selectBrand = createSelector(
+  [selectKioskConfig, selectVisitorLanguage],
+  ({organisation, subCompanies: [first]}, language) => ({
+    name: first?.name ?? organisation.name,
+    logoUrl: first?.logoUrl ?? null,
+    backgroundUrl: first?.backgroundUrl ?? null,
+    welcome: pickText(
+      first?.welcomeText ?? {},
+      language,
+      organisation.defaultLanguage,
+    ),
+  }),
+);
+
+/** With no-break spaces, so that the number stays on one line. */
+export const selectHelpPhone = (state: RootState): string | undefined =>
+  selectKioskConfig(state).helpPhone?.replace(/ /g, '\u00A0');
 
 export const selectVisitorNumber = ({kiosk}: RootState): number =>
   kiosk.visitorNumber;

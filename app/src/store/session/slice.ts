@@ -5,7 +5,7 @@ import type {EntryLink} from 'lib/entryLink';
 
 export type Mode = 'starting' | 'welcome' | 'kiosk' | 'staff';
 
-export type Session = {mode: 'kiosk'} | {mode: 'staff'; me: Me};
+type Session = {mode: 'kiosk'} | {mode: 'staff'; me: Me};
 
 interface SessionState {
   mode: Mode;

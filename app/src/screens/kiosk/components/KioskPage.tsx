@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {useKioskNavigation} from '../navigators/routes';
 import {OfflineBanner} from './OfflineBanner';
 
-interface Props extends Pick<PageProps, 'children' | 'footer' | 'scroll'> {
+interface Props extends PageProps {
   title: string;
 }
 

@@ -4,14 +4,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {selectOffline} from 'store/connection/selectors';
 import {useAppSelector} from 'store/hooks';
-import {selectKioskConfig} from 'store/kiosk/selectors';
+import {selectHelpPhone} from 'store/kiosk/selectors';
 import {theme} from 'theme/theme';
 import {useIsFocused} from '@react-navigation/native';
 
 export function OfflineBanner(): ReactElement | null {
   const {t} = useTranslation();
   const offline = useAppSelector(selectOffline);
-  const {helpPhone: phone} = useAppSelector(selectKioskConfig);
+  const phone = useAppSelector(selectHelpPhone);
   // Screens further down the stack stay mounted, and would each raise the alert.
   const isFocused = useIsFocused();
   return offline && isFocused ? (

@@ -4,14 +4,14 @@ import {
   MIN_GROUP_SIZE,
   visitorDetails,
 } from '@reception/core/api/visits';
-import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {useSchemaForm} from 'components/form/useSchemaForm';
 import {Stack} from 'components/Stack';
 import {Stepper} from 'components/Stepper';
+import type {TextInputHandle} from 'components/TextBox';
 import {TextField} from 'components/TextField';
-import {type ReactElement, useEffect, useEffectEvent} from 'react';
+import {type ReactElement, useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {selectOnline} from 'store/connection/selectors';
@@ -21,6 +21,7 @@ import {KioskPage} from '../components/KioskPage';
 import type {KioskRoutes} from '../navigators/routes';
 import {groupDetails} from './details';
 import {HostSummary} from './HostSummary';
+import {SendProblem} from './SendProblem';
 import {useSendVisit} from './useSendVisit';
 
 export function ConfirmScreen({
@@ -31,7 +32,8 @@ export function ConfirmScreen({
   const {hostId, group} = route.params;
   const person = useHost(hostId);
   const online = useAppSelector(selectOnline);
-  const {send, pending, refusal, secondsToWait, stopWaiting} = useSendVisit();
+  const {send, pending, refusal, secondsToWait, stopWaiting} =
+    useSendVisit(hostId);
   const form = useSchemaForm(group ? groupDetails : visitorDetails, {
     visitorName: '',
     company: '',
@@ -41,11 +43,11 @@ export function ConfirmScreen({
   });
 
   const hostIsGone = hostId !== null && !person;
-  const problem = hostIsGone ? 'unknown_host' : refusal?.code;
+  const problem = hostIsGone ? 'unknown_host' : refusal;
   const blocked = !online || hostIsGone;
   const submit = form.submit((details) => {
     if (!blocked && !pending) {
-      void send({...details, hostId}, person);
+      void send(details, person);
     }
   });
 
@@ -59,23 +61,29 @@ export function ConfirmScreen({
     }
   }, [secondsToWait]);
 
-  const toReception = {
-    label: t('kiosk.contactReception'),
-    onPress: () => navigation.setParams({hostId: null}),
-  };
-  const hostIsTheProblem =
-    problem === 'unknown_host' || problem === 'host_limit';
+  // One who taps Send with no name can type it straight away.
+  const name = form.field('visitorName');
+  const nameInput = useRef<TextInputHandle>(null);
+  const nameIsWrong = Boolean(name.error);
+  useEffect(() => {
+    if (nameIsWrong) {
+      nameInput.current?.focus();
+    }
+  }, [nameIsWrong]);
 
   return (
     <KioskPage
       title={t('kiosk.confirm.title')}
       footer={
         <>
-          {problem && !(hostIsTheProblem && hostId === null) && (
-            <Banner
-              tone="danger"
-              message={t(`errors.${problem}`)}
-              action={hostIsTheProblem ? toReception : undefined}
+          {problem && (
+            <SendProblem
+              code={problem}
+              onTurnToReception={
+                hostId === null
+                  ? undefined
+                  : () => navigation.setParams({hostId: null})
+              }
             />
           )}
           <Button
@@ -95,7 +103,8 @@ export function ConfirmScreen({
       {!hostIsGone && <HostSummary person={person} />}
       <Card>
         <TextField
-          {...form.field('visitorName')}
+          {...name}
+          inputRef={nameInput}
           // The keyboard would push a holiday warning out of view.
           autoFocus={!group && person?.status !== 'holiday'}
           testID="visitor-name"

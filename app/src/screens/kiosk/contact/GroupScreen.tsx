@@ -3,8 +3,9 @@ import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {useSchemaForm} from 'components/form/useSchemaForm';
 import {NumberField} from 'components/NumberField';
+import type {TextInputHandle} from 'components/TextBox';
 import {TextField} from 'components/TextField';
-import type {ReactElement} from 'react';
+import {type ReactElement, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KioskPage} from '../components/KioskPage';
 import {useKioskNavigation} from '../navigators/routes';
@@ -16,6 +17,7 @@ export function GroupScreen(): ReactElement {
   const {t} = useTranslation();
   const {navigate} = useKioskNavigation();
   const form = useSchemaForm(schema, {visitorName: ''});
+  const size = useRef<TextInputHandle>(null);
   const chooseHost = form.submit((group) => navigate('GroupHost', {group}));
   return (
     <KioskPage
@@ -30,11 +32,15 @@ export function GroupScreen(): ReactElement {
           testID="group-name"
           label={t('kiosk.group.name')}
           autoCapitalize="words"
+          enterKeyHint="next"
+          onSubmitEditing={() => size.current?.focus()}
         />
         <NumberField
           {...form.field('partySize')}
           label={t('kiosk.confirm.partySize')}
           hint={`${MIN_GROUP_SIZE}–${MAX_PARTY_SIZE}`}
+          inputRef={size}
+          onSubmitEditing={chooseHost}
         />
       </Card>
     </KioskPage>

@@ -3,31 +3,35 @@ import type {NewVisit} from '@reception/core/api/visits';
 import {fullName} from '@reception/core/text/names';
 import {SECOND_MS} from '@reception/core/time/durations';
 import {useEffect, useState} from 'react';
-import type {ApiError} from 'services/apiError';
+import type {ApiErrorCode} from 'services/apiError';
 import {useAppDispatch, useAppSelector} from 'store/hooks';
 import {selectVisitorLanguage} from 'store/kiosk/selectors';
 import {useRequest} from 'store/requests';
 import {attemptAbandoned, sendVisit} from 'store/visit/slice';
 import {v4 as uuid} from 'uuid';
 
-type Details = Omit<NewVisit, 'id' | 'language'>;
+type Details = Omit<NewVisit, 'id' | 'language' | 'hostId'>;
 
 interface Sender {
   send(details: Details, person?: DirectoryEntry): Promise<void>;
   pending: boolean;
-  refusal: ApiError | null;
+  /** Why the last notice to this host was refused. */
+  refusal: ApiErrorCode | undefined;
   /** Counts down to 0 after the server has asked this kiosk to wait. */
   secondsToWait: number | null;
   stopWaiting(): void;
 }
 
-export function useSendVisit(): Sender {
+export function useSendVisit(hostId: string | null): Sender {
   const dispatch = useAppDispatch();
   const language = useAppSelector(selectVisitorLanguage);
   const [request, pending] = useRequest(sendVisit);
   // One id for every try, so that a lost answer notifies nobody twice.
   const [id] = useState(() => uuid());
-  const [refusal, setRefusal] = useState<ApiError | null>(null);
+  const [refused, setRefused] = useState<{
+    hostId: string | null;
+    code: ApiErrorCode;
+  }>();
   const [secondsToWait, setSecondsToWait] = useState<number | null>(null);
 
   useEffect(() => () => void dispatch(attemptAbandoned()), [dispatch]);
@@ -41,21 +45,25 @@ export function useSendVisit(): Sender {
   }, [secondsToWait]);
 
   async function send(details: Details, person?: DirectoryEntry) {
-    setRefusal(null);
+    setRefused(undefined);
     const host = person
       ? {name: fullName(person), photoUrl: person.photoUrl}
       : null;
-    const outcome = await request({visit: {...details, id, language}, host});
+    const outcome = await request({
+      visit: {...details, id, hostId, language},
+      host,
+    });
     if (outcome.ok) {
       return;
     }
     if (outcome.error.code === 'too_soon') {
       setSecondsToWait(outcome.error.retryAfterSec ?? 1);
     } else {
-      setRefusal(outcome.error);
+      setRefused({hostId, code: outcome.error.code});
     }
   }
 
+  const refusal = refused?.hostId === hostId ? refused.code : undefined;
   const stopWaiting = () => setSecondsToWait(null);
   return {send, pending, refusal, secondsToWait, stopWaiting};
 }

@@ -3,9 +3,9 @@ import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Image, StyleSheet, View} from 'react-native';
-import {absoluteUrl} from 'services/server';
+import {StyleSheet, View} from 'react-native';
 import {theme} from 'theme/theme';
+import {Logo} from '../components/Logo';
 
 /** From this many characters a welcome text is a paragraph, not a headline. */
 const LONG_TEXT = 60;
@@ -32,12 +32,7 @@ export function BrandGreeting({
       {logoUrl ? (
         // Logos are drawn for white paper.
         <View style={styles.plate}>
-          <Image
-            aria-label={name}
-            source={{uri: absoluteUrl(logoUrl)}}
-            resizeMode="contain"
-            style={small ? styles.smallLogo : styles.logo}
-          />
+          <Logo url={logoUrl} name={name} height={small ? 56 : 88} />
         </View>
       ) : (
         <Mark size={small ? 48 : 72} color="white" />
@@ -59,6 +54,4 @@ const styles = StyleSheet.create({
     borderRadius: theme.radius.large,
     backgroundColor: theme.colors.white,
   },
-  logo: {width: 240, height: 80},
-  smallLogo: {width: 150, height: 50},
 });

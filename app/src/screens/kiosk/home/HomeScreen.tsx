@@ -10,14 +10,15 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {absoluteUrl} from 'services/server';
 import {useAppSelector} from 'store/hooks';
-import {selectKioskConfig} from 'store/kiosk/selectors';
+import {selectBrand} from 'store/kiosk/selectors';
 import {theme} from 'theme/theme';
 import {OfflineBanner} from '../components/OfflineBanner';
 import {useKioskNavigation} from '../navigators/routes';
 import {HostList} from '../search/HostList';
 import {HostSearchField} from '../search/HostSearchField';
 import {useBackButton} from '../useBackButton';
-import {Greeting} from './Greeting';
+import {useIsRoomy} from '../useIsRoomy';
+import {BrandGreeting} from './BrandGreeting';
 import {LanguageRow} from './LanguageRow';
 import {Shortcuts} from './Shortcuts';
 
@@ -27,6 +28,8 @@ function Lobby(): ReactElement {
   const {navigate} = useKioskNavigation();
   const column = usePageColumn();
   const isWide = useIsWide();
+  const isRoomy = useIsRoomy();
+  const brand = useAppSelector(selectBrand);
   const [query, setQuery] = useState<string | null>(null);
   const searching = query !== null;
 
@@ -50,7 +53,7 @@ function Lobby(): ReactElement {
         style={searching && styles.fitted}
         contentContainerStyle={[column, !searching && styles.page]}>
         <Stack gap={isWide ? 5 : 3} style={!searching && styles.middle}>
-          {!searching && <Greeting />}
+          {!searching && <BrandGreeting {...brand} small={!isRoomy} />}
           {!searching && (
             <Text center variant="title" bold={false} color="white">
               {t('kiosk.home.question')}
@@ -102,11 +105,11 @@ function Lobby(): ReactElement {
 }
 
 export function HomeScreen(): ReactElement {
-  const [brand] = useAppSelector(selectKioskConfig).subCompanies;
+  const {backgroundUrl} = useAppSelector(selectBrand);
   return (
     <KioskFrame
       scroll={false}
-      backgroundUrl={absoluteUrl(brand?.backgroundUrl)}
+      backgroundUrl={absoluteUrl(backgroundUrl)}
       banner={<OfflineBanner />}>
       <Lobby />
     </KioskFrame>

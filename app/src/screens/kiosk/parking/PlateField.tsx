@@ -1,7 +1,7 @@
 import {MAX_TYPED_PLATE_LENGTH} from '@reception/core/api/parking';
 import {tidyWhileTyping} from '@reception/core/parking/plates';
 import {Field} from 'components/Field';
-import {PlateFrame, plateLettering} from 'components/NumberPlate';
+import {PlateFrame, usePlateLettering} from 'components/NumberPlate';
 import {FORGETFUL} from 'components/TextBox';
 import {useIsWide} from 'components/useIsWide';
 import {type ReactElement, useState} from 'react';
@@ -48,7 +48,7 @@ export function PlateField({
           onSubmitEditing={onSubmit}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={plateLettering(size)}
+          {...usePlateLettering(value, size)}
         />
       </PlateFrame>
     </Field>

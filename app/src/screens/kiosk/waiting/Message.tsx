@@ -1,11 +1,12 @@
 import {Icon} from 'components/Icon';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
+import {useIsWide} from 'components/useIsWide';
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useAppSelector} from 'store/hooks';
-import {selectKioskConfig} from 'store/kiosk/selectors';
+import {selectHelpPhone} from 'store/kiosk/selectors';
 import {theme} from 'theme/theme';
 import {useIsRoomy} from '../useIsRoomy';
 import {describe, needsHelpPhone, type Situation} from './wording';
@@ -49,9 +50,10 @@ function Delivery({situation}: {situation: Situation}): ReactElement {
 
 export function Message({situation}: {situation: Situation}): ReactElement {
   const {t} = useTranslation();
-  const {helpPhone: phone} = useAppSelector(selectKioskConfig);
+  const phone = useAppSelector(selectHelpPhone);
   const {title, hint} = describe(situation, t);
   const {replyText} = situation.progress;
+  const isWide = useIsWide();
   const help =
     phone && needsHelpPhone(situation) ? t('kiosk.helpPhone', {phone}) : null;
 
@@ -65,7 +67,7 @@ export function Message({situation}: {situation: Situation}): ReactElement {
         role="heading"
         aria-level={2}
         center
-        variant={replyText ? 'title' : 'heading'}>
+        variant={replyText || !isWide ? 'title' : 'heading'}>
         {title}
       </Text>
       {replyText ? <Reply text={replyText} /> : null}

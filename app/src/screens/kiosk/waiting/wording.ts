@@ -10,7 +10,7 @@ export interface Situation {
   offline: boolean;
 }
 
-export interface Wording {
+interface Wording {
   title: string;
   hint?: string;
 }

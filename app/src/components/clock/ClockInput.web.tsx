@@ -8,8 +8,8 @@ import {
 } from 'react';
 import {View} from 'react-native';
 import {theme} from 'theme/theme';
-import {useScale} from './scale';
-import {useInputBox} from './useInputBox';
+import {useScale} from 'components/scale';
+import {useInputBox} from 'components/useInputBox';
 import {INCOMPLETE, type ClockInputProps} from './wallClock';
 
 const BARE: CSSProperties = {

@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ClockInput} from './ClockInput';
-import {Field, type InputProps} from './Field';
-import {IconButton} from './IconButton';
-import {Stack} from './Stack';
+import {Field, type InputProps} from 'components/Field';
+import {IconButton} from 'components/IconButton';
+import {Stack} from 'components/Stack';
 import type {ClockInputProps} from './wallClock';
 
 type Props = InputProps<string | null> &

@@ -1,7 +1,7 @@
 import {inZone} from '@reception/core/time/zones';
 import {useState, type ReactElement} from 'react';
 import {ClockPicker} from './ClockPicker';
-import {PickerButton} from './PickerButton';
+import {PickerButton} from 'components/PickerButton';
 import {CLOCK_FORMATS, type ClockInputProps} from './wallClock';
 
 const ANY_DAY = '2000-01-01';

@@ -1,8 +1,8 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from './Button';
-import {Sheet} from './Sheet';
+import {Button} from 'components/Button';
+import {Sheet} from 'components/Sheet';
 import type {ClockPickerProps} from './wallClock';
 
 /** iOS draws its wheels in place, so they need a sheet around them. */

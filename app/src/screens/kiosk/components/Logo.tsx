@@ -1,0 +1,40 @@
+import noop from 'lodash/noop';
+import {type ReactElement, useEffect, useState} from 'react';
+import {Image} from 'react-native';
+import {absoluteUrl} from 'services/server';
+
+const WIDEST_RATIO = 3.5;
+
+// Home is drawn anew for each visitor, and its logo should not jump.
+const ratios = new Map<string, number>();
+
+interface Props {
+  url: string;
+  name: string;
+  height: number;
+}
+
+/** As wide as its picture, so that a square logo has no empty sides. */
+export function Logo({url, name, height}: Props): ReactElement {
+  const uri = absoluteUrl(url);
+  const [ratio, setRatio] = useState(() => ratios.get(uri) ?? WIDEST_RATIO);
+  useEffect(() => {
+    Image.getSize(
+      uri,
+      (fullWidth, fullHeight) => {
+        const own = Math.min(fullWidth / fullHeight, WIDEST_RATIO);
+        ratios.set(uri, own);
+        setRatio(own);
+      },
+      noop,
+    );
+  }, [uri]);
+  return (
+    <Image
+      aria-label={name}
+      source={{uri}}
+      resizeMode="contain"
+      style={{height, width: height * ratio}}
+    />
+  );
+}
