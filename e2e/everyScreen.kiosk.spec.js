@@ -302,6 +302,15 @@ for (const tour of TOURS) {
       await stop('56-night', id('night-screen'));
     });
 
+    test('the demo page', async ({startBuiltOffice, device: {page, stop}}) => {
+      const demo = await startBuiltOffice({args: ['--demo'], setUp: false});
+      await page.goto(demo.url);
+      const kiosk = page.frameLocator('[name=kiosk]');
+      await stop('80-demo', kiosk.getByTestId('staff-search'));
+      await sendNotice(kiosk, 'an');
+      await stop('81-demo-notice', page.getByRole('listitem').first());
+    });
+
     test('the reply page', async ({office, device}) => {
       const {page, stop, text, press, field} = device;
       async function notify() {

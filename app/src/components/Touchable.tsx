@@ -16,8 +16,11 @@ interface TouchableProps extends Pick<
   | 'aria-busy'
   | 'aria-expanded'
   | 'accessibilityState'
+  | 'accessibilityLanguage'
   | 'testID'
 > {
+  /** A browser's word for `accessibilityLanguage`. */
+  lang?: string;
   onPress: () => void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;

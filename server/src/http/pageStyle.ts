@@ -20,7 +20,7 @@ export const PAGE_STYLE = `
   .map(([name, colour]) => `--${name}:${colour}`)
   .join(';')}}
 *{box-sizing:border-box}
-body{margin:0;background:var(--ground);color:var(--text);font:18px/1.4 system-ui,-apple-system,"Segoe UI",Roboto,sans-serif;overflow-wrap:anywhere}
+body{margin:0;background:var(--ground);color:var(--text);font:18px/1.4 -apple-system,BlinkMacSystemFont,"Segoe UI",Roboto,Helvetica,Arial,sans-serif;overflow-wrap:anywhere}
 header{background:var(--brand);color:#fff;padding:16px 20px;font-weight:700}
 header>span,main{display:block;max-width:480px;margin:0 auto}
 main{padding:16px;max-width:512px}

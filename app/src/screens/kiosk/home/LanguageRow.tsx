@@ -32,11 +32,15 @@ export function LanguageRow(): ReactElement | null {
           key={language}
           role="radio"
           aria-label={LANGUAGE_NAMES[language]}
+          accessibilityLanguage={language}
+          lang={language}
           aria-checked={language === current}
           onPress={() => dispatch(languagePicked(language))}
           style={[styles.option, language === current && styles.chosen]}>
           <Flag language={language} height={28} />
-          <Text variant="detail" color={language === current ? 'text' : 'white'}>
+          <Text
+            variant="detail"
+            color={language === current ? 'text' : 'white'}>
             {LANGUAGE_NAMES[language]}
           </Text>
         </Touchable>
