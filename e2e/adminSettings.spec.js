@@ -105,10 +105,17 @@ test('a test notice reports what really happened on each channel', async ({
     await admin.press('Send me a test notice');
 
     await expect(channel('email')).toContainText('Sent');
-    await expect(channel('push')).toContainText('Allow notifications');
+    await expect(channel('push')).toContainText('No device showed it');
+    await expect(admin.button('Turn on')).toBeVisible();
     await expect(channel('sms')).toContainText(/Out of credit.*Failed/);
     await expect(channel('call')).toContainText('Not set up');
     expect(smtp.mails).toMatchObject([{to: office.admin.email}]);
+
+    await admin.page.context().grantPermissions(['notifications']);
+    await admin.press('Turn on');
+    await expect(admin.button('Turn on')).toBeHidden();
+    await admin.press('Send me a test notice');
+    await expect(channel('push')).toContainText('Sent');
   } finally {
     await Promise.all([smtp.stop(), gateway.stop()]);
   }

@@ -212,3 +212,28 @@ test('without permission, and away from the inbox, SMS and e-mail are used as th
     /E-mail: sent.*App: failed.*SMS: sent/,
   );
 });
+
+test('someone without the app channel gets no banner, and a screen reader hears of each visitor on any screen', async ({
+  office,
+  openStaff,
+}) => {
+  const host = await office.addUser({channels: ['sms']});
+  const desk = await openStaff(office, host);
+  const spoken = desk.getByRole('status');
+  await expect(desk.getByText('Nobody is waiting')).toBeVisible();
+  await expect(spoken).toBeEmpty();
+
+  await (await office.addKiosk()).visit(host);
+  await expect(spoken).toHaveText(
+    'Vera Visitor is waiting · Host: you · Lobby',
+  );
+  await expect(desk.getByTestId('permission-banner')).toBeHidden();
+
+  await button(desk, 'My status').click();
+  const {id} = await (
+    await office.addKiosk()
+  ).visit(host, {visitorName: 'Bo Ek'});
+  await expect(spoken).toContainText('Bo Ek is waiting');
+  await host.post(`/visits/${id}/reply`, {text: 'Coming'});
+  await expect(spoken).toBeEmpty();
+});

@@ -186,6 +186,11 @@ test("an employee's drawer has only their own items, whatever the address, and s
   await expect(button(phone, 'Menu')).toBeFocused();
 
   await phone.keyboard.press('Enter');
+  await expect(button(phone, 'Inbox')).toBeFocused();
+  await phone.keyboard.press('Escape');
+  await expect(button(phone, 'Menu')).toBeFocused();
+
+  await phone.keyboard.press('Enter');
   await expect(phone.getByRole('navigation').getByRole('button')).toContainText(
     [
       'Inbox',

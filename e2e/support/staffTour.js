@@ -3,10 +3,6 @@ import {adminOn} from './admin.js';
 import {expectSound} from './soundScreen.js';
 import {expect} from './test.js';
 
-export const LONG_NAME = {
-  firstName: 'Maximiliane-Alexandra',
-  lastName: 'Wolfeschlegelsteinhausen-Hämäläinen',
-};
 export const LONG_COMPANY =
   'Norddeutsche Grundstücksverwaltungsgesellschaft mbH & Co. KG';
 

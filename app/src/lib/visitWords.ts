@@ -1,5 +1,6 @@
 import type {StaffVisit} from '@reception/core/api/visits';
 import type {TFunction} from 'i18next';
+import {dotted} from './dotted';
 
 export function visitorOf({visitorName}: StaffVisit, t: TFunction): string {
   return visitorName || t('staff.visit.erasedName');
@@ -10,9 +11,10 @@ export function partyOf(
   {company, partySize}: StaffVisit,
   t: TFunction,
 ): string {
-  return [company, partySize > 1 && t('staff.visit.people', {count: partySize})]
-    .filter(Boolean)
-    .join(' · ');
+  return dotted(
+    company,
+    partySize > 1 && t('staff.visit.people', {count: partySize}),
+  );
 }
 
 /** Whom the visitor came for. */
@@ -27,4 +29,16 @@ export function hostOf(
   return hostId === myId
     ? t('staff.visit.forMe')
     : t('staff.visit.forHost', {host: hostName ?? t('common.formerEmployee')});
+}
+
+/** What staff are told when a visitor starts to wait. */
+export function arrivalOf(
+  visit: StaffVisit,
+  myId: string,
+  t: TFunction,
+): {title: string; body: string} {
+  return {
+    title: t('staff.push.title', {visitor: visitorOf(visit, t)}),
+    body: dotted(partyOf(visit, t), hostOf(visit, myId, t), visit.kioskName),
+  };
 }

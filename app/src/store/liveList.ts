@@ -19,11 +19,11 @@ import {
 
 const TYPING_PAUSE_MS = 150;
 
-interface Identified {
+export interface Identified {
   id: string;
 }
 
-export interface ListState<Item> {
+interface ListState<Item> {
   /** `null` until the list is first asked for. */
   query: string | null;
   items: Item[];

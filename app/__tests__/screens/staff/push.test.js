@@ -1,6 +1,6 @@
 import notifee, {AuthorizationStatus, EventType} from '@notifee/react-native';
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {AppState, Platform} from 'react-native';
+import {AccessibilityInfo, AppState, Platform} from 'react-native';
 import {pass} from '../../support/app';
 import {openDesk, openItem, staffVisit} from '../../support/host';
 import {press} from '../../support/visitor';
@@ -77,6 +77,18 @@ test('the banner explains what is used instead, until permission is given', asyn
   );
   await press('Turn on');
   expect(screen.queryByTestId('permission-banner')).toBeNull();
+});
+
+test('a screen reader hears once of a visitor who starts to wait', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  const desk = await openDesk();
+  desk.visits = [staffVisit({state: 'sent'})];
+  await desk.emit('visit.updated', desk.visits[0]);
+  await desk.emit('visit.updated', desk.change({state: 'delivered'}));
+
+  expect(announce.mock.calls).toEqual([
+    ['Maja Holm is waiting · Host: you · Lobby'],
+  ]);
 });
 
 test('notifications go when their visit is answered, and all of them at sign-out', async () => {

@@ -1,18 +1,14 @@
-import {LANGUAGE_NAMES, LANGUAGES} from '@reception/core/text/languages';
+import {LANGUAGES} from '@reception/core/text/languages';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {Choice} from 'components/Choice';
 import {Page} from 'layouts/Page';
+import {languageOptions} from 'screens/languageOptions';
 import {useAppSelector} from 'store/hooks';
 import {setMyLanguage} from 'store/people/sagas';
 import {useRequest} from 'store/requests';
 import {selectMe} from 'store/session/selectors';
-
-const OPTIONS = LANGUAGES.map((value) => ({
-  value,
-  label: LANGUAGE_NAMES[value],
-}));
 
 export function MyLanguageScreen(): ReactElement {
   const {t} = useTranslation();
@@ -24,7 +20,7 @@ export function MyLanguageScreen(): ReactElement {
         <Choice
           column
           label={t('staff.language.label')}
-          options={OPTIONS}
+          options={languageOptions(LANGUAGES)}
           value={language}
           onChange={save}
         />

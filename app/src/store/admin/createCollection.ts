@@ -2,15 +2,11 @@ import type {Endpoint} from '@reception/core/api/endpoint';
 import type {byId, Page} from '@reception/core/api/fields';
 import {callApi} from 'store/effects';
 import {addStaffSaga} from 'store/lateSagas';
-import {createLiveList, type LiveList} from 'store/liveList';
+import {createLiveList, type Identified, type LiveList} from 'store/liveList';
 import {createRequest, type Request, serve} from 'store/requests';
 import {put} from 'typed-redux-saga';
 import type * as z from 'zod';
 import {officeOutdated} from './slice';
-
-export interface Identified {
-  id: string;
-}
 
 type Route = Pick<Endpoint, 'method' | 'path' | 'summary' | 'callers'>;
 type Answering<Value> = Route & {response: z.ZodType<Value>};

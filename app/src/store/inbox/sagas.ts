@@ -8,11 +8,13 @@ import {staffEvents} from 'store/connection/events';
 import {connected} from 'store/connection/slice';
 import {callApi, keepAlive} from 'store/effects';
 import {historyList, inboxList} from 'store/inbox/lists';
+import {selectWaiting} from 'store/inbox/selectors';
 import {
   noticeNotLoaded,
   noticeOpened,
   selectOpenNotice,
   visitHeard,
+  visitorArrived,
 } from 'store/inbox/slice';
 import {quickRepliesWanted} from 'store/quickReplies/slice';
 import {createRequest, serve} from 'store/requests';
@@ -23,6 +25,7 @@ import {
   takeLatest,
   type SagaGenerator,
 } from 'typed-redux-saga';
+import type {RootState} from 'store/rootReducer';
 
 export const sendReply = createRequest<{visitId: string; reply: Reply}>(
   'inbox/sendReply',
@@ -36,13 +39,21 @@ export function* inboxSaga(): SagaGenerator<void> {
       yield* put(visitHeard(payload));
     });
   }
-  yield* takeEvery(visitHeard, function* ({payload}) {
-    yield* put(inboxList.changed({items: [payload]}));
-    yield* put(historyList.changed({items: [payload]}));
-  });
+  yield* takeEvery(visitHeard, ({payload}) => keep(payload));
   yield* takeLatest([noticeOpened, connected], fetchOpenNotice);
   yield* serve(sendReply, answer);
   yield* put(inboxList.refreshed());
+}
+
+function* keep(visit: StaffVisit) {
+  const isWaiting = (state: RootState): boolean =>
+    selectWaiting(state).some(({id}) => id === visit.id);
+  const wasWaiting = yield* select(isWaiting);
+  yield* put(inboxList.changed({items: [visit]}));
+  yield* put(historyList.changed({items: [visit]}));
+  if (!wasWaiting && (yield* select(isWaiting))) {
+    yield* put(visitorArrived(visit.id));
+  }
 }
 
 function* fetchOpenNotice() {

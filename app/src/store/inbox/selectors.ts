@@ -2,7 +2,7 @@ import type {StaffVisit} from '@reception/core/api/visits';
 import {canBeAnswered, isOpen} from '@reception/core/visits/states';
 import {createSelector} from '@reduxjs/toolkit';
 import {historyList, inboxList} from 'store/inbox/lists';
-import {newerVisit, selectOpenNotice} from 'store/inbox/slice';
+import {newerVisit, selectArrivedId, selectOpenNotice} from 'store/inbox/slice';
 import type {RootState} from 'store/rootReducer';
 
 export function isAnswerable(
@@ -25,9 +25,14 @@ export const selectHistory = createSelector(
   newestFirst,
 );
 
-/** How many visitors are watching a countdown. */
-export const selectWaitingCount = (state: RootState): number =>
-  selectUnanswered(state).filter((visit) => isOpen(visit.state)).length;
+/** The visitors who are watching a countdown. */
+export const selectWaiting = createSelector(selectUnanswered, (visits) =>
+  visits.filter(({state}) => isOpen(state)),
+);
+
+/** The visitor who came last, for as long as they wait. */
+export const selectLatestArrival = (state: RootState): StaffVisit | undefined =>
+  selectWaiting(state).find(({id}) => id === selectArrivedId(state));
 
 /** The newest copy there is, so that a notice opens without waiting for the server. */
 export function selectVisit(

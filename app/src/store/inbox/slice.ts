@@ -14,6 +14,8 @@ interface OpenNotice {
 interface InboxState {
   inView: boolean;
   open: OpenNotice | null;
+  /** The visit that last started to wait. */
+  arrivedId: string | null;
 }
 
 declare module 'store/rootReducer' {
@@ -22,7 +24,7 @@ declare module 'store/rootReducer' {
   }
 }
 
-const initialState: InboxState = {inView: false, open: null};
+const initialState: InboxState = {inView: false, open: null, arrivedId: null};
 
 /** A visit arrived, by an event or as an answer. */
 export const visitHeard = createAction<StaffVisit>('inbox/visitHeard');
@@ -41,6 +43,9 @@ const slice = createSlice({
   reducers: {
     inboxViewed(state, {payload}: PayloadAction<boolean>) {
       state.inView = payload;
+    },
+    visitorArrived(state, {payload}: PayloadAction<string>) {
+      state.arrivedId = payload;
     },
     noticeOpened(state, {payload: visitId}: PayloadAction<string>) {
       const visit = state.open?.visitId === visitId ? state.open.visit : null;
@@ -67,10 +72,17 @@ const slice = createSlice({
       .addCase(sessionEnded, () => initialState),
   selectors: {
     selectInboxInView: ({inView}) => inView,
+    selectArrivedId: ({arrivedId}) => arrivedId,
     selectOpenNotice: ({open}) => open,
   },
 }).injectInto(rootReducer);
 
-export const {inboxViewed, noticeOpened, noticeNotLoaded, noticeClosed} =
-  slice.actions;
-export const {selectInboxInView, selectOpenNotice} = slice.selectors;
+export const {
+  inboxViewed,
+  visitorArrived,
+  noticeOpened,
+  noticeNotLoaded,
+  noticeClosed,
+} = slice.actions;
+export const {selectInboxInView, selectArrivedId, selectOpenNotice} =
+  slice.selectors;

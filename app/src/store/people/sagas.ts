@@ -10,11 +10,12 @@ import {meReceived} from 'store/session/slice';
 import {put, select, takeEvery, type SagaGenerator} from 'typed-redux-saga';
 import type * as z from 'zod';
 
-export type Presence = z.infer<typeof presence>;
+type Presence = z.infer<typeof presence>;
 
-export const setPresence = createRequest<{id: string} & Partial<Presence>>(
-  'people/setPresence',
-);
+export const setPresence = createRequest<
+  {id: string} & Partial<Presence>,
+  Staff
+>('people/setPresence');
 /** Brings someone into the list, whatever page they are on. */
 export const fetchColleague = createRequest<string>('people/fetchColleague');
 export const setMyLanguage = createRequest<Language>('people/setMyLanguage');
@@ -44,6 +45,7 @@ export function* peopleSaga(): SagaGenerator<void> {
     if (id === me.id) {
       yield* put(meReceived({...me, ...person}));
     }
+    return person;
   });
   yield* serve(fetchColleague, function* (id) {
     yield* put(

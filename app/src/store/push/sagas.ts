@@ -1,7 +1,6 @@
-import type {StaffVisit} from '@reception/core/api/visits';
 import {canBeAnswered} from '@reception/core/visits/states';
 import type {NoticeNotification} from 'lib/notification';
-import {hostOf, partyOf, visitorOf} from 'lib/visitWords';
+import {arrivalOf} from 'lib/visitWords';
 import {AppState} from 'react-native';
 import {i18n} from 'services/i18n';
 import {notifications} from 'services/notifications';
@@ -29,7 +28,8 @@ import {
 export function* pushSaga(): SagaGenerator<void> {
   yield* takeEvery(staffEvents.noticeNew, function* ({payload}) {
     const me = yield* select(selectMe);
-    yield* announce(notificationOf(payload, me.id));
+    const {id} = payload;
+    yield* announce({id, visitId: id, ...arrivalOf(payload, me.id, i18n.t)});
   });
   yield* takeEvery(staffEvents.noticeTest, function* ({payload: {id}}) {
     yield* announce({
@@ -56,18 +56,6 @@ export function* pushSaga(): SagaGenerator<void> {
       yield* bestEffort(notifications.withdrawAll);
     }
   }
-}
-
-function notificationOf(visit: StaffVisit, myId: string): NoticeNotification {
-  const {t} = i18n;
-  return {
-    id: visit.id,
-    visitId: visit.id,
-    title: t('staff.push.title', {visitor: visitorOf(visit, t)}),
-    body: [partyOf(visit, t), hostOf(visit, myId, t), visit.kioskName]
-      .filter(Boolean)
-      .join(' · '),
-  };
 }
 
 /** The server counts a push as sent on our word, so we give it only for what someone can see. */

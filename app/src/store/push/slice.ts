@@ -26,10 +26,15 @@ const slice = createSlice({
       {payload}: PayloadAction<NotificationPermission | null>,
     ) => ({permission: payload}),
   },
-  selectors: {selectPermission: ({permission}) => permission},
+  selectors: {
+    selectPermission: ({permission}) => permission,
+    /** Why this device cannot notify, if it cannot. */
+    selectPushObstacle: ({permission}) =>
+      permission === 'granted' ? null : permission,
+  },
 }).injectInto(rootReducer);
 
 export const {permissionRead} = slice.actions;
-export const {selectPermission} = slice.selectors;
+export const {selectPermission, selectPushObstacle} = slice.selectors;
 
 export const permissionWanted = createAction('push/permissionWanted');

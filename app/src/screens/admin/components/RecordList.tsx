@@ -7,8 +7,9 @@ import {SearchField} from 'components/SearchField';
 import type {StateMessageProps} from 'components/StateMessage';
 import {Page} from 'layouts/Page';
 import {useLiveList} from 'screens/staff/useLiveList';
-import type {Collection, Identified} from 'store/admin/createCollection';
+import type {Collection} from 'store/admin/createCollection';
 import {useAppDispatch, useAppSelector} from 'store/hooks';
+import type {Identified} from 'store/liveList';
 import {useAdminNavigation} from '../navigators/routes';
 
 interface Props<Item extends Identified> {
@@ -34,6 +35,7 @@ export function RecordList<Item extends Identified>({
   const navigation = useAdminNavigation();
   const query = useAppSelector(list.select).query ?? '';
   const paging = useLiveList(list);
+  const canSearch = query !== '' || paging.loading || paging.items.length > 0;
   return (
     <Page
       scroll={false}
@@ -50,14 +52,18 @@ export function RecordList<Item extends Identified>({
         {...paging}
         empty={query ? {icon: 'magnify', title: t('common.noMatches')} : empty}
         header={
-          <>
-            <SearchField
-              label={t('common.search')}
-              value={query}
-              onChange={(text) => dispatch(list.searched(text))}
-            />
-            {children}
-          </>
+          (canSearch || children) && (
+            <>
+              {canSearch && (
+                <SearchField
+                  label={t('common.search')}
+                  value={query}
+                  onChange={(text) => dispatch(list.searched(text))}
+                />
+              )}{' '}
+              {children}
+            </>
+          )
         }
         renderItem={(item) => (
           <ListRow

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {NotLoaded} from 'components/NotLoaded';
-import type {Collection, Identified} from 'store/admin/createCollection';
+import type {Collection} from 'store/admin/createCollection';
+import type {Identified} from 'store/liveList';
 import {useRecordId} from '../navigators/routes';
 import {useAnswer, type Answer} from './useAnswer';
 

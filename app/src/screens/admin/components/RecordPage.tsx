@@ -8,16 +8,15 @@ import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {Stack} from 'components/Stack';
+import {FormPage, type FormPageProps} from 'screens/staff/FormPage';
+import {selectIsUploading} from 'store/admin/selectors';
+import {useAppSelector} from 'store/hooks';
 import {useAdminNavigation} from '../navigators/routes';
-import {FormPage, type FormPageProps} from './FormPage';
 import type {RecordForm} from './useRecordForm';
 
 interface Props {
   form: FormPageProps['form'] &
-    Pick<
-      RecordForm<object, object>,
-      'hasUnsavedChanges' | 'remove' | 'removing'
-    >;
+    Pick<RecordForm<object, object>, 'remove' | 'removing'>;
   /** The saved record's name, which heads the page. A new record has none. */
   name?: string;
   /** What deleting it means. Without this it cannot be deleted here. */
@@ -33,6 +32,7 @@ export function RecordPage({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useAdminNavigation();
+  const uploading = useAppSelector(selectIsUploading);
   const [asking, setAsking] = useState(false);
   useLayoutEffect(() => {
     if (name) {
@@ -40,7 +40,7 @@ export function RecordPage({
     }
   }, [navigation, name]);
   return (
-    <FormPage form={form} hasUnsavedChanges={form.hasUnsavedChanges}>
+    <FormPage form={form} saveDisabled={uploading}>
       {children}
       {name && deleting ? (
         <Stack row>

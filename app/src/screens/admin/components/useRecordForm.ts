@@ -2,12 +2,13 @@ import {useEffect, useState} from 'react';
 import type {DefaultValues, FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type * as z from 'zod';
-import type {Collection, Identified} from 'store/admin/createCollection';
+import {useSavedForm, type SavedForm} from 'screens/staff/useSavedForm';
+import type {Collection} from 'store/admin/createCollection';
 import {showMessage} from 'store/feedback/slice';
 import {useAppDispatch} from 'store/hooks';
+import type {Identified} from 'store/liveList';
 import {useRequest} from 'store/requests';
 import {useAdminNavigation} from '../navigators/routes';
-import {useSavedForm, type SavedForm} from './useSavedForm';
 
 interface Options<Item extends Identified, Input, Output> {
   collection: Collection<Item>;
@@ -23,7 +24,6 @@ export interface RecordForm<
   Input extends FieldValues,
   Output,
 > extends SavedForm<Input, Output> {
-  hasUnsavedChanges: boolean;
   remove: () => Promise<void>;
   removing: boolean;
 }
@@ -67,7 +67,7 @@ export function useRecordForm<
   return {
     ...form,
     saving: form.saving || exit !== null,
-    hasUnsavedChanges: form.isDirty && !exit,
+    isDirty: form.isDirty && !exit,
     removing,
     async remove() {
       if (record && (await remove(record.id)).ok) {

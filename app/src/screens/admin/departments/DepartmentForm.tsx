@@ -35,6 +35,7 @@ function Fields({record}: {record: Department | null}): ReactElement {
       <Card>
         <TextField
           label={t('admin.name')}
+          autoFocus={!record}
           onSubmitEditing={form.save}
           {...form.field('name')}
         />

@@ -54,6 +54,8 @@ function Fields({record, children}: Props): ReactElement {
         <TextField
           label={t('admin.name')}
           hint={t('admin.kiosks.nameHint')}
+          autoFocus={!record}
+          onSubmitEditing={form.save}
           {...form.field('name')}
         />
         <MultiSelect

@@ -6,8 +6,6 @@ import {
   people,
   subCompanies,
 } from 'store/admin/collections';
-import {adminSaga} from 'store/admin/sagas';
-import {addStaffSaga} from 'store/lateSagas';
 import {BrandingForm} from '../branding/BrandingForm';
 import {BrandingList} from '../branding/BrandingList';
 import {DefaultReplies} from '../DefaultReplies';
@@ -23,8 +21,6 @@ import {StaffImport} from '../staffImport/StaffImport';
 import {SubCompanyForm} from '../subCompanies/SubCompanyForm';
 import {SubCompanyList} from '../subCompanies/SubCompanyList';
 import {createAdminEntry} from './createAdminEntry';
-
-addStaffSaga(adminSaga);
 
 export const ADMIN_ENTRIES: DrawerEntry[] = [
   createAdminEntry({

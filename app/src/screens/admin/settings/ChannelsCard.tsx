@@ -13,9 +13,11 @@ import {ListRow} from 'components/ListRow';
 import {useScale} from 'components/scale';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
+import {PermissionBanner} from 'screens/staff/inbox/PermissionBanner';
 import {sendTestNotice} from 'store/admin/requests';
 import {selectOffice} from 'store/admin/selectors';
 import {useAppSelector} from 'store/hooks';
+import {selectPushObstacle} from 'store/push/slice';
 import {useRequest} from 'store/requests';
 import {theme} from 'theme/theme';
 
@@ -59,6 +61,7 @@ export function ChannelsCard(): ReactElement {
   const {t} = useTranslation();
   const {padding} = useScale();
   const {configured, publicUrl} = useAppSelector(selectOffice).overview;
+  const obstacle = useAppSelector(selectPushObstacle);
   const [send, sending] = useRequest(sendTestNotice, {snackbar: true});
   const [outcomes, setOutcomes] = useState<ChannelOutcome[]>([]);
 
@@ -87,6 +90,9 @@ export function ChannelsCard(): ReactElement {
         );
       })}
       <Stack style={[styles.foot, {padding}]}>
+        {obstacle && outcomes.some(({reason}) => reason === 'not_seen') && (
+          <PermissionBanner permission={obstacle} />
+        )}
         <Field label={t('admin.channels.address')}>
           <Text selectable color={publicUrl ? 'text' : 'muted'}>
             {publicUrl ?? t('admin.channels.noAddress')}

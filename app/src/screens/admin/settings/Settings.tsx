@@ -13,16 +13,16 @@ import {Select} from 'components/Select';
 import {TextField} from 'components/TextField';
 import {TimeOfDayField} from 'components/TimeOfDayField';
 import {countryName} from 'lib/countryName';
+import {languageOptions} from 'screens/languageOptions';
+import {FormPage} from 'screens/staff/FormPage';
+import {useSavedForm, type SavedForm} from 'screens/staff/useSavedForm';
 import {useLanguage} from 'services/i18n';
 import {saveSettings} from 'store/admin/requests';
 import {selectOffice} from 'store/admin/selectors';
 import {useAppSelector} from 'store/hooks';
 import {useRequest} from 'store/requests';
 import {FieldRow} from '../components/FieldRow';
-import {FormPage} from '../components/FormPage';
-import {languageOptions} from '../components/languageOptions';
 import {PlainHttpNote} from '../components/PlainHttpNote';
-import {useSavedForm, type SavedForm} from '../components/useSavedForm';
 import {ChannelsCard} from './ChannelsCard';
 import {useErasureQuestion} from './useErasureQuestion';
 
@@ -135,12 +135,12 @@ export function Settings(): ReactElement {
     schema,
     initial: stored,
     stored,
-    send,
-    approve: ({eraseAfterDays}) => erasure.ask(eraseAfterDays),
+    send: async (changes) =>
+      (await erasure.ask(changes.eraseAfterDays)) ? send(changes) : null,
     onSaved: (saved) => form.reset(saved),
   });
   return (
-    <FormPage form={form} hasUnsavedChanges={form.isDirty}>
+    <FormPage form={form}>
       <PlainHttpNote />
       <OrganisationCard form={form} />
       <KiosksCard form={form} />

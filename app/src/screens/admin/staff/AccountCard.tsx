@@ -8,7 +8,7 @@ import {Card} from 'components/Card';
 import {Sheet} from 'components/Sheet';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
-import {handOver, handOverKind} from 'services/handOver';
+import {HandOverButton} from 'screens/staff/HandOverButton';
 import {invite, type Invitation} from 'store/admin/requests';
 import {useRequest} from 'store/requests';
 
@@ -20,7 +20,6 @@ const MAIL_TONES = {
 
 function InvitationLink({link, mail}: Invitation): ReactElement {
   const {t} = useTranslation();
-  const [copied, setCopied] = useState(false);
   return (
     <>
       <Banner
@@ -33,14 +32,7 @@ function InvitationLink({link, mail}: Invitation): ReactElement {
       <Text variant="detail" color="muted">
         {t('admin.invite.validity')}
       </Text>
-      <Button
-        icon={copied ? 'check' : 'link-variant'}
-        label={t(`admin.invite.${copied ? 'copied' : handOverKind}`)}
-        onPress={() => {
-          handOver(link);
-          setCopied(handOverKind === 'copy');
-        }}
-      />
+      <HandOverButton link={link} />
     </>
   );
 }

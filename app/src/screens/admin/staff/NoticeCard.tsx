@@ -8,10 +8,10 @@ import {Card} from 'components/Card';
 import {MultiChoice} from 'components/MultiChoice';
 import {Select} from 'components/Select';
 import {TextField} from 'components/TextField';
+import {languageOptions} from 'screens/languageOptions';
 import {selectOffice} from 'store/admin/selectors';
 import {useAppSelector} from 'store/hooks';
 import {FieldRow} from '../components/FieldRow';
-import {languageOptions} from '../components/languageOptions';
 import type {PersonForm} from './personSchema';
 
 interface Props {

@@ -3,15 +3,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Stack} from 'components/Stack';
+import {dotted} from 'lib/dotted';
 import {absoluteUrl} from 'services/server';
 import {people} from 'store/admin/collections';
 import {RecordList} from '../components/RecordList';
 import {SubCompanyGate} from '../components/SubCompanyGate';
 import {useAdminNavigation} from '../navigators/routes';
 import {InviteAll} from './InviteAll';
-
-const dotted = (...parts: (string | null | false)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 export function StaffList(): ReactElement {
   const {t} = useTranslation();

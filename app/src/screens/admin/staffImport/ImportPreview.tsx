@@ -18,6 +18,7 @@ import {ListRow} from 'components/ListRow';
 import {PagedList} from 'components/PagedList';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
+import {dotted} from 'lib/dotted';
 import {selectOffice, selectSubCompaniesById} from 'store/admin/selectors';
 import {useAppSelector} from 'store/hooks';
 import {useAdminNavigation} from '../navigators/routes';
@@ -58,7 +59,7 @@ function Accepted({person}: {person: ImportedRow}): ReactElement {
     <ListRow
       testID="import-row"
       title={fullName(person)}
-      detail={[person.email, person.phone].filter(Boolean).join(' · ')}
+      detail={dotted(person.email, person.phone)}
       accent={person.department}
       chip={person.hidden ? {label: t('admin.staff.hidden')} : null}
     />

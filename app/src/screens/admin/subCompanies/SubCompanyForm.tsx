@@ -38,7 +38,12 @@ function Fields({record}: {record: SubCompany | null}): ReactElement {
       name={record?.name}
       deleting={t('admin.subCompanies.deleting')}>
       <Card>
-        <TextField label={t('admin.name')} {...form.field('name')} />
+        <TextField
+          label={t('admin.name')}
+          autoFocus={!record}
+          onSubmitEditing={form.save}
+          {...form.field('name')}
+        />
       </Card>
       <Card title={t('admin.subCompanies.wifi')}>
         <FieldRow>

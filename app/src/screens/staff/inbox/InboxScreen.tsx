@@ -10,7 +10,8 @@ import {useAppDispatch, useAppSelector, useNow} from 'store/hooks';
 import {inboxList} from 'store/inbox/lists';
 import {isAnswerable, selectUnanswered} from 'store/inbox/selectors';
 import {inboxViewed} from 'store/inbox/slice';
-import {selectPermission} from 'store/push/slice';
+import {selectPushObstacle} from 'store/push/slice';
+import {selectMe} from 'store/session/selectors';
 import {useLiveList} from '../useLiveList';
 import {PermissionBanner} from './PermissionBanner';
 import {useOpenNotice} from './useOpenNotice';
@@ -21,7 +22,8 @@ const DROP_OLD_EVERY_MS = 5 * SECOND_MS;
 function useBanner(): ReactElement | null {
   const {t} = useTranslation();
   const offline = useAppSelector(selectOffline);
-  const permission = useAppSelector(selectPermission);
+  const obstacle = useAppSelector(selectPushObstacle);
+  const {channels} = useAppSelector(selectMe);
   if (offline) {
     return (
       <Banner
@@ -31,8 +33,8 @@ function useBanner(): ReactElement | null {
       />
     );
   }
-  return permission && permission !== 'granted' ? (
-    <PermissionBanner permission={permission} />
+  return obstacle && channels.includes('push') ? (
+    <PermissionBanner permission={obstacle} />
   ) : null;
 }
 

@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {ListRow} from 'components/ListRow';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
+import {dotted} from 'lib/dotted';
 import {hostOf, partyOf, visitorOf} from 'lib/visitWords';
 import {useAppSelector} from 'store/hooks';
 import {selectMe} from 'store/session/selectors';
@@ -49,15 +50,15 @@ export const VisitRow = memo(({visit, onOpen}: Props): ReactElement => {
       testID={onOpen && 'visit-row'}
       title={name}
       avatar={{name, icon: visit.isGroup ? 'account-group' : undefined}}
-      detail={[partyOf(visit, t), visit.kioskName, officeTime(visit.createdAt)]
-        .filter(Boolean)
-        .join(' · ')}
-      accent={[
+      detail={dotted(
+        partyOf(visit, t),
+        visit.kioskName,
+        officeTime(visit.createdAt),
+      )}
+      accent={dotted(
         hostOf(visit, myId, t),
         visit.escalated && t('staff.visit.triedReception'),
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      )}
       chip={<VisitChip visit={visit} />}
       onPress={onOpen && (() => onOpen(visit.id))}>
       {onOpen && <Progress visit={visit} />}

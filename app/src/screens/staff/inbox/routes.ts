@@ -1,7 +1,7 @@
 import type {StackScreenProps} from '@react-navigation/stack';
 
 /** The inbox and the earlier visits are each such a stack. */
-export type VisitRoutes = {
+type VisitRoutes = {
   Visits: undefined;
   Notice: {visitId: string};
 };

@@ -2,7 +2,6 @@ import {
   useDrawerStatus,
   type DrawerContentComponentProps,
 } from '@react-navigation/drawer';
-
 import {Fragment, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -18,6 +17,7 @@ import type {DrawerGroup} from './drawerGroups';
 import {DrawerLink} from './DrawerLink';
 import {DrawerProfile} from './DrawerProfile';
 import {INBOX_ENTRY} from './staffEntries';
+import {useFocusWhile} from './useFocusWhile';
 import {WaitingBadge} from './WaitingBadge';
 
 function SignOutLink(): ReactElement {
@@ -53,6 +53,7 @@ export function DrawerMenu({groups, state, navigation}: Props): ReactElement {
   const {top, bottom, left} = useSafeAreaInsets();
   const isFixed = useIsWide();
   const isOpen = useDrawerStatus() === 'open';
+  const menu = useFocusWhile(isOpen && !isFixed);
   const current = state.routes[state.index]?.name;
 
   function open({name, screens = {}}: DrawerEntry): void {
@@ -65,6 +66,7 @@ export function DrawerMenu({groups, state, navigation}: Props): ReactElement {
 
   return (
     <View
+      ref={menu}
       role="navigation"
       aria-hidden={!isFixed && !isOpen}
       aria-label={t('common.menu')}

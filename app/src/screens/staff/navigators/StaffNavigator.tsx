@@ -5,6 +5,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import {useEffect, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useIsWide} from 'components/useIsWide';
 import {NavigationRoot} from 'screens/NavigationRoot';
@@ -13,6 +14,7 @@ import {useAppSelector} from 'store/hooks';
 import {selectMe} from 'store/session/selectors';
 import 'store/staffSagas';
 import {theme} from 'theme/theme';
+import {ArrivalAnnouncement} from '../inbox/ArrivalAnnouncement';
 import {DRAWER_GROUPS} from './drawerGroups';
 import {DrawerMenu} from './DrawerMenu';
 import {INBOX_ENTRY} from './staffEntries';
@@ -47,6 +49,7 @@ function useOpenTappedNotice(): void {
 }
 
 function StaffDrawer(): ReactElement {
+  const {t} = useTranslation();
   const {role, subCompanyId} = useAppSelector(selectMe);
   const isWide = useIsWide();
   const groups = DRAWER_GROUPS[role];
@@ -66,6 +69,7 @@ function StaffDrawer(): ReactElement {
         headerShown: false,
         drawerType: isWide ? 'permanent' : 'front',
         drawerStyle: styles.drawer,
+        overlayAccessibilityLabel: t('common.close'),
       }}>
       {entries.map(({name, component}) => (
         <Drawer.Screen key={name} name={name} component={component} />
@@ -78,6 +82,7 @@ export function StaffNavigator(): ReactElement {
   return (
     <NavigationRoot links={LINKS}>
       <StaffDrawer />
+      <ArrivalAnnouncement />
     </NavigationRoot>
   );
 }

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {Text} from 'components/Text';
 import {useAppSelector} from 'store/hooks';
-import {selectWaitingCount} from 'store/inbox/selectors';
+import {selectWaiting} from 'store/inbox/selectors';
 import {theme} from 'theme/theme';
 
 /** How many visitors wait for an answer, seen from every staff screen. */
@@ -13,7 +13,7 @@ export function WaitingBadge({
   style?: StyleProp<ViewStyle>;
 }): ReactElement | null {
   const {t} = useTranslation();
-  const count = useAppSelector(selectWaitingCount);
+  const count = useAppSelector(selectWaiting).length;
   return count > 0 ? (
     <View
       accessible

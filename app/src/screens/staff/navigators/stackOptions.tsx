@@ -44,7 +44,6 @@ function StaffHeader({
           menu
         )
       }
-      right={options.headerRight?.({})}
     />
   );
 }

@@ -1,5 +1,4 @@
 import type {AttendantLink} from '@reception/core/api/parking';
-import {writtenTime} from '@reception/core/time/writtenTime';
 import {Button} from 'components/Button';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {IconButton} from 'components/IconButton';
@@ -14,13 +13,13 @@ import {useAppDispatch} from 'store/hooks';
 import {linkList, revokeLink} from 'store/parking/attendantLinks';
 import {useRequest} from 'store/requests';
 import {useLiveList} from '../useLiveList';
+import {useOfficeTime} from '../useOfficeTime';
 import {NewLinkSheet} from './NewLinkSheet';
-import {useDeskReader} from './useDeskReader';
 
 export function AttendantLinksScreen(): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const reader = useDeskReader();
+  const officeTime = useOfficeTime();
   const list = useLiveList(linkList);
   const [isMaking, setMaking] = useState(false);
   const [doomed, setDoomed] = useState<AttendantLink>();
@@ -64,7 +63,7 @@ export function AttendantLinksScreen(): ReactElement {
             avatar={{name: '', icon: 'link-variant'}}
             title={link.name}
             detail={t('parking.links.made', {
-              time: writtenTime(link.createdAt, reader).full,
+              time: officeTime(link.createdAt),
             })}
             trailing={
               <IconButton

@@ -1,5 +1,4 @@
 import type {StaffTicket} from '@reception/core/api/parking';
-import {type Reader, writtenTime} from '@reception/core/time/writtenTime';
 import {extendedUntil} from '@reception/core/parking/tickets';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
@@ -11,27 +10,29 @@ import {useTranslation} from 'react-i18next';
 import type {ApiErrorCode} from 'services/apiError';
 import {extendTicket} from 'store/parking/desk';
 import {useRequest} from 'store/requests';
+import {useOfficeTime} from '../useOfficeTime';
 
 const HOURS = [1, 2, 4, 8, 24, 48];
 
 interface Props {
   ticket: StaffTicket;
-  reader: Reader;
+  now: number;
   onExtended: () => void;
   onClose: () => void;
 }
 
 export function ExtendSheet({
   ticket,
-  reader,
+  now,
   onExtended,
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const officeTime = useOfficeTime();
   const [hours, setHours] = useState(2);
   const [failure, setFailure] = useState<ApiErrorCode>();
   const [extend, extending] = useRequest(extendTicket);
-  const until = extendedUntil(Date.parse(ticket.validUntil), hours, reader.now);
+  const until = extendedUntil(Date.parse(ticket.validUntil), hours, now);
 
   async function confirm() {
     const outcome = await extend({id: ticket.id, hours});
@@ -55,7 +56,7 @@ export function ExtendSheet({
       />
       <Text aria-live="polite">
         {t('parking.desk.willBeValid', {
-          time: writtenTime(until, reader).brief,
+          time: officeTime(until),
         })}
       </Text>
       {failure && <Banner tone="danger" message={t(`errors.${failure}`)} />}

@@ -9,16 +9,14 @@ import {Sheet} from 'components/Sheet';
 import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {TextField} from 'components/TextField';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRequestForm} from 'screens/useRequestForm';
-import {handOver, handOverKind} from 'services/handOver';
 import {makeLink} from 'store/parking/attendantLinks';
+import {HandOverButton} from '../HandOverButton';
 
 function MadeLink({link}: Pick<MadeAttendantLink, 'link'>): ReactElement {
   const {t} = useTranslation();
-  const [handedOver, setHandedOver] = useState(false);
-  const isCopied = handedOver && handOverKind === 'copy';
   return (
     <>
       <Text color="muted">{t('parking.links.shownOnce')}</Text>
@@ -28,14 +26,7 @@ function MadeLink({link}: Pick<MadeAttendantLink, 'link'>): ReactElement {
           {link}
         </Text>
       </Stack>
-      <Button
-        icon={isCopied ? 'check' : 'link-variant'}
-        label={t(`parking.links.${isCopied ? 'copied' : handOverKind}`)}
-        onPress={() => {
-          handOver(link);
-          setHandedOver(true);
-        }}
-      />
+      <HandOverButton link={link} />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import {writtenTime} from '@reception/core/time/writtenTime';
 import {Button} from 'components/Button';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {NotLoaded} from 'components/NotLoaded';
@@ -8,14 +7,15 @@ import {Page} from 'layouts/Page';
 import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {showMessage} from 'store/feedback/slice';
+import {feedbackDismissed, showMessage} from 'store/feedback/slice';
 import {useAppDispatch, useAppSelector} from 'store/hooks';
 import {openTicket, selectTicket, voidTicket} from 'store/parking/desk';
 import {useRequest} from 'store/requests';
+import {useOfficeTime} from '../useOfficeTime';
 import {ExtendSheet} from './ExtendSheet';
 import type {ParkingScreenProps} from './routes';
 import {TicketFacts} from './TicketFacts';
-import {useDeskReader} from './useDeskReader';
+import {useTicketClock} from './useTicketClock';
 
 export function TicketDetailsScreen({
   navigation,
@@ -24,7 +24,8 @@ export function TicketDetailsScreen({
   const {t} = useTranslation();
   const {id} = route.params;
   const dispatch = useAppDispatch();
-  const reader = useDeskReader();
+  const now = useTicketClock();
+  const officeTime = useOfficeTime();
   const ticket = useAppSelector((state) => selectTicket(state, id));
   const {error} = useAppSelector(openTicket.select);
   const [step, setStep] = useState<'extending' | 'extended' | 'voiding'>();
@@ -48,7 +49,7 @@ export function TicketDetailsScreen({
   const {plate} = ticket;
 
   if (step === 'extended' && ticket.state !== 'void') {
-    const time = writtenTime(ticket.validUntil, reader).brief;
+    const time = officeTime(ticket.validUntil);
     return (
       <Page
         footer={
@@ -96,12 +97,16 @@ export function TicketDetailsScreen({
           </Stack>
         )
       }>
-      <TicketFacts ticket={ticket} reader={reader} />
+      <TicketFacts ticket={ticket} now={now} />
       {step === 'extending' && (
         <ExtendSheet
           ticket={ticket}
-          reader={reader}
-          onExtended={() => setStep('extended')}
+          now={now}
+          onExtended={() => {
+            // It may still say that the ticket is void.
+            dispatch(feedbackDismissed());
+            setStep('extended');
+          }}
           onClose={close}
         />
       )}

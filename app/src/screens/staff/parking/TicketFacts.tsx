@@ -1,5 +1,4 @@
 import type {StaffTicket} from '@reception/core/api/parking';
-import {type Reader, writtenTime} from '@reception/core/time/writtenTime';
 import {stateNow} from '@reception/core/parking/tickets';
 import {Card} from 'components/Card';
 import {Chip} from 'components/Chip';
@@ -10,8 +9,10 @@ import {Text} from 'components/Text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {dotted} from 'lib/dotted';
 import {ticketLook} from 'screens/ticketLook';
 import {theme} from 'theme/theme';
+import {useOfficeTime} from '../useOfficeTime';
 
 function Fact({label, value}: {label: string; value: string}): ReactElement {
   return (
@@ -27,14 +28,14 @@ function Fact({label, value}: {label: string; value: string}): ReactElement {
 /** A ticket, and all that has been done to it. */
 export function TicketFacts({
   ticket,
-  reader,
+  now,
 }: {
   ticket: StaffTicket;
-  reader: Reader;
+  now: number;
 }): ReactElement {
   const {t} = useTranslation();
-  const state = stateNow(ticket, reader.now);
-  const at = (time: string) => writtenTime(time, reader).brief;
+  const state = stateNow(ticket, now);
+  const at = useOfficeTime();
   const formerEmployee = t('common.formerEmployee');
   return (
     <>
@@ -66,9 +67,7 @@ export function TicketFacts({
         <ListRow
           avatar={{name: '', icon: 'ticket-confirmation-outline', size: 40}}
           title={t('parking.desk.issued')}
-          detail={[at(ticket.issuedAt), ticket.kioskName]
-            .filter(Boolean)
-            .join(' · ')}
+          detail={dotted(at(ticket.issuedAt), ticket.kioskName)}
         />
         {ticket.changes.map(({hours, madeAt, staffName}, index) => (
           <ListRow

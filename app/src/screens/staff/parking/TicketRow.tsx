@@ -1,21 +1,21 @@
 import type {StaffTicket} from '@reception/core/api/parking';
-import {type Reader, writtenTime} from '@reception/core/time/writtenTime';
 import {stateNow} from '@reception/core/parking/tickets';
 import {ListRow} from 'components/ListRow';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ticketLook} from 'screens/ticketLook';
+import {useOfficeTime} from '../useOfficeTime';
 
 interface Props {
   ticket: StaffTicket;
-  reader: Reader;
+  now: number;
   onPress: () => void;
 }
 
-export function TicketRow({ticket, reader, onPress}: Props): ReactElement {
+export function TicketRow({ticket, now, onPress}: Props): ReactElement {
   const {t} = useTranslation();
-  const state = stateNow(ticket, reader.now);
-  const time = writtenTime(ticket.validUntil, reader).brief;
+  const state = stateNow(ticket, now);
+  const time = useOfficeTime()(ticket.validUntil);
   const accents = {
     valid: t('parking.desk.until', {time}),
     expired: t('parking.desk.ranOutAt', {time}),

@@ -11,19 +11,22 @@ import {selectMe} from 'store/session/selectors';
 import {useLiveList} from '../useLiveList';
 import type {ParkingScreenProps} from './routes';
 import {TicketRow} from './TicketRow';
-import {useDeskReader} from './useDeskReader';
+import {useTicketClock} from './useTicketClock';
 
 export function TicketsScreen({
   navigation,
 }: ParkingScreenProps<'Tickets'>): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const reader = useDeskReader();
-  const {role} = useAppSelector(selectMe);
+  const now = useTicketClock();
+  const {
+    role,
+    organisation: {timezone},
+  } = useAppSelector(selectMe);
   const query = useAppSelector(ticketList.select).query ?? '';
   const list = useLiveList(ticketList);
   const tickets = list.items
-    .filter((ticket) => isListed(ticket, {...reader, query}))
+    .filter((ticket) => isListed(ticket, {timezone, now, query}))
     .sort((a, b) => Date.parse(b.issuedAt) - Date.parse(a.issuedAt));
   return (
     <Page
@@ -52,7 +55,7 @@ export function TicketsScreen({
         renderItem={(ticket) => (
           <TicketRow
             ticket={ticket}
-            reader={reader}
+            now={now}
             onPress={() => navigation.navigate('Ticket', {id: ticket.id})}
           />
         )}

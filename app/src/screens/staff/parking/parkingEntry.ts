@@ -1,12 +1,7 @@
-import {addStaffSaga} from 'store/lateSagas';
-import {attendantLinksSaga} from 'store/parking/attendantLinks';
-import {deskSaga} from 'store/parking/desk';
 import {stackEntry} from '../navigators/stackEntry';
 import {AttendantLinksScreen} from './AttendantLinksScreen';
 import {TicketDetailsScreen} from './TicketDetailsScreen';
 import {TicketsScreen} from './TicketsScreen';
-
-[deskSaga, attendantLinksSaga].forEach(addStaffSaga);
 
 export const PARKING_ENTRY = stackEntry(
   {

@@ -1,6 +1,6 @@
 import type {StackScreenProps} from '@react-navigation/stack';
 
-export type ParkingRoutes = {
+type ParkingRoutes = {
   Tickets: undefined;
   Ticket: {id: string};
   AttendantLinks: undefined;

@@ -23,11 +23,7 @@ export function MyQuickRepliesScreen(): ReactElement {
     <QuickRepliesEditor
       items={items}
       loadError={error && t(`errors.${error}`)}
-      intro={t(
-        areMine
-          ? 'staff.quickReplies.introOwn'
-          : 'staff.quickReplies.introDefaults',
-      )}
+      intro={areMine ? undefined : t('staff.quickReplies.introDefaults')}
       keepOne={!areMine}
       onRetry={load}
       onSave={save}

@@ -10,6 +10,7 @@ import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {NotLoaded} from 'components/NotLoaded';
+import {Stack} from 'components/Stack';
 import {Text} from 'components/Text';
 import {Page} from 'layouts/Page';
 import {showError} from 'store/feedback/slice';
@@ -25,7 +26,8 @@ interface Props {
   loadError?: string | null;
   onRetry: () => void;
   onSave: (drafts: QuickReplyDraft[]) => Promise<Outcome<unknown>>;
-  intro: string;
+  /** Whose replies these are, where that needs saying. */
+  intro?: string;
   /** The last reply cannot be deleted. */
   keepOne?: boolean;
 }
@@ -103,7 +105,10 @@ export function QuickRepliesEditor({
           onPress={() => setEditing({text: {}})}
         />
       }>
-      <Text color="muted">{intro}</Text>
+      <Stack gap={1}>
+        {intro ? <Text>{intro}</Text> : null}
+        <Text color="muted">{t('staff.quickReplies.howToEdit')}</Text>
+      </Stack>
       <Card flush>
         {items.map((reply, index) => (
           <QuickReplyRow
@@ -134,7 +139,6 @@ export function QuickRepliesEditor({
             editing.id ? 'staff.quickReplies.edit' : 'staff.quickReplies.add',
           )}
           text={editing.text}
-          saving={saving}
           onSave={saveText}
           onClose={() => setEditing(null)}
         />

@@ -9,9 +9,9 @@ import * as z from 'zod';
 import {Button} from 'components/Button';
 import {DiscardSheet} from 'components/form/DiscardSheet';
 import {FormFailure} from 'components/form/FormFailure';
-import {useSchemaForm, type Refusal} from 'components/form/useSchemaForm';
 import {Sheet} from 'components/Sheet';
 import {TranslationsField} from 'components/TranslationsField';
+import {useSentForm} from 'screens/useSentForm';
 import {useAppSelector} from 'store/hooks';
 import type {Outcome} from 'store/requests';
 import {selectMe} from 'store/session/selectors';
@@ -21,7 +21,6 @@ const schema = z.object({text: quickReplyText});
 interface Props {
   title: string;
   text: Translations;
-  saving: boolean;
   onSave: (text: Translations) => Promise<Outcome<unknown>>;
   onClose: () => void;
 }
@@ -29,24 +28,23 @@ interface Props {
 export function QuickReplySheet({
   title,
   text,
-  saving,
   onSave,
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {language, organisation} = useAppSelector(selectMe);
-  const [refusal, setRefusal] = useState<Refusal | null>(null);
   const [leaving, setLeaving] = useState(false);
-  const form = useSchemaForm(schema, {text}, refusal);
-
-  const save = form.submit(async (parsed) => {
-    const outcome = await onSave(parsed.text);
-    if (outcome.ok) {
-      onClose();
-    } else {
-      setRefusal(outcome.error);
-    }
-  });
+  const {form, submit, pending} = useSentForm(
+    schema,
+    {text},
+    async (parsed) => {
+      const outcome = await onSave(parsed.text);
+      if (outcome.ok) {
+        onClose();
+      }
+      return outcome;
+    },
+  );
 
   return (
     <Sheet
@@ -67,7 +65,7 @@ export function QuickReplySheet({
         maxLength={MAX_REPLY_LENGTH}
       />
       <FormFailure form={form} />
-      <Button label={t('common.save')} busy={saving} onPress={save} />
+      <Button label={t('common.save')} busy={pending} onPress={submit} />
       <DiscardSheet
         visible={leaving}
         onDiscard={onClose}

@@ -6,6 +6,7 @@ import {ListRow} from 'components/ListRow';
 import {PagedList} from 'components/PagedList';
 import {SearchField} from 'components/SearchField';
 import {Page} from 'layouts/Page';
+import {dotted} from 'lib/dotted';
 import {absoluteUrl} from 'services/server';
 import {useAppDispatch, useAppSelector} from 'store/hooks';
 import {colleagueList} from 'store/people/sagas';
@@ -29,9 +30,7 @@ function ColleagueRow({
       testID="colleague-row"
       title={name}
       avatar={{name, photoUrl: absoluteUrl(person.photoUrl)}}
-      detail={[person.departmentName, person.subCompanyName]
-        .filter(Boolean)
-        .join(' · ')}
+      detail={dotted(person.departmentName, person.subCompanyName)}
       accent={
         person.statusUntil &&
         t('staff.status.untilTime', {time: officeTime(person.statusUntil)})

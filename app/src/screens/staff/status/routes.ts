@@ -1,6 +1,6 @@
 import type {StackScreenProps} from '@react-navigation/stack';
 
-export type ColleagueRoutes = {
+type ColleagueRoutes = {
   Colleagues: undefined;
   Colleague: {id: string};
 };

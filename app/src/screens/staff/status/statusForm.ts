@@ -1,6 +1,7 @@
-import {presence} from '@reception/core/api/staff';
+import {presence, type Staff} from '@reception/core/api/staff';
 import {serverNow} from 'services/clock';
 import * as z from 'zod';
+import type {SavedForm} from '../useSavedForm';
 
 const checked = presence
   .omit({isIn: true})
@@ -22,3 +23,10 @@ export const statusForm = z
     statusUntil: status === 'available' ? null : statusUntil,
   }))
   .pipe(checked);
+
+type Status = z.input<typeof statusForm>;
+export type StatusForm = SavedForm<Status, z.output<typeof statusForm>>;
+
+export function statusOf({status, statusText, statusUntil}: Staff): Status {
+  return {status, statusText, statusUntil};
+}

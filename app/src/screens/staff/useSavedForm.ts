@@ -4,11 +4,8 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import type {DefaultValues, FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type * as z from 'zod';
-import {
-  useSchemaForm,
-  type Refusal,
-  type SchemaForm,
-} from 'components/form/useSchemaForm';
+import type {SchemaForm} from 'components/form/useSchemaForm';
+import {useSentForm} from 'screens/useSentForm';
 import {showMessage} from 'store/feedback/slice';
 import {useAppDispatch} from 'store/hooks';
 import type {Outcome} from 'store/requests';
@@ -16,11 +13,13 @@ import type {Outcome} from 'store/requests';
 interface Options<Input, Output, Saved> {
   schema: z.ZodType<Output, Input>;
   initial: NoInfer<DefaultValues<Input>>;
-  /** What the server holds, if anything. Fields that equal it are not sent, so another admin's changes stay. */
+  /** What the server holds, if anything. */
   stored: Saved | null;
-  send: (values: Partial<NoInfer<Output>>) => Promise<Outcome<Saved>>;
-  /** A last question before valid changes are sent. */
-  approve?: (changes: Partial<NoInfer<Output>>) => Promise<boolean>;
+  /** Sending only the `changes` keeps what others changed meanwhile. `null` means that the user backed out. */
+  send: (
+    changes: Partial<NoInfer<Output>>,
+    values: NoInfer<Output>,
+  ) => Promise<Outcome<Saved> | null>;
   onSaved: (saved: Saved) => void;
 }
 
@@ -42,15 +41,28 @@ export function useSavedForm<
   initial,
   stored,
   send,
-  approve = async () => true,
   onSaved,
 }: Options<Input, Output, Saved>): SavedForm<Input, Output> {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const [baseline, setBaseline] = useState(stored);
-  const [refusal, setRefusal] = useState<Refusal | null>(null);
-  const [saving, setSaving] = useState(false);
-  const form = useSchemaForm(schema, initial, refusal);
+  const {form, submit, pending} = useSentForm(
+    schema,
+    initial,
+    async (values) => {
+      const changes = pickBy(
+        values,
+        (value, key) => !isEqual(value, baseline?.[key as keyof Saved]),
+      );
+      const outcome = await send(changes, values);
+      if (outcome?.ok) {
+        setBaseline(outcome.value);
+        dispatch(showMessage(t('common.saved')));
+        onSaved(outcome.value);
+      }
+      return outcome;
+    },
+  );
 
   // An untouched form follows what the server holds.
   const follow = useEffectEvent(() => {
@@ -61,26 +73,5 @@ export function useSavedForm<
   });
   useEffect(() => follow(), [stored]);
 
-  const save = form.submit(async (values) => {
-    const changes = pickBy(
-      values,
-      (value, key) => !isEqual(value, baseline?.[key as keyof Saved]),
-    );
-    if (saving || !(await approve(changes))) {
-      return;
-    }
-    setRefusal(null);
-    setSaving(true);
-    const outcome = await send(changes);
-    setSaving(false);
-    if (outcome.ok) {
-      setBaseline(outcome.value);
-      dispatch(showMessage(t('common.saved')));
-      onSaved(outcome.value);
-    } else {
-      setRefusal(outcome.error);
-    }
-  });
-
-  return {...form, save, saving};
+  return {...form, save: submit, saving: pending};
 }

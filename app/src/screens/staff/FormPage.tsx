@@ -4,23 +4,24 @@ import {Button} from 'components/Button';
 import {FormFailure} from 'components/form/FormFailure';
 import {LeaveGuard} from 'components/form/LeaveGuard';
 import {Page} from 'layouts/Page';
-import {selectIsUploading} from 'store/admin/selectors';
-import {useAppSelector} from 'store/hooks';
 import type {SavedForm} from './useSavedForm';
 
 export interface FormPageProps {
-  form: Pick<SavedForm<object, object>, 'save' | 'saving' | 'otherFailure'>;
-  hasUnsavedChanges: boolean;
+  form: Pick<
+    SavedForm<object, object>,
+    'save' | 'saving' | 'isDirty' | 'otherFailure'
+  >;
+  saveDisabled?: boolean;
   children: ReactNode;
 }
 
+/** A form over its Save button, which asks before changes are abandoned. */
 export function FormPage({
   form,
-  hasUnsavedChanges,
+  saveDisabled,
   children,
 }: FormPageProps): ReactElement {
   const {t} = useTranslation();
-  const uploading = useAppSelector(selectIsUploading);
   return (
     <Page
       footer={
@@ -29,13 +30,13 @@ export function FormPage({
           <Button
             label={t('common.save')}
             busy={form.saving}
-            disabled={uploading}
+            disabled={saveDisabled}
             onPress={form.save}
           />
         </>
       }>
       {children}
-      <LeaveGuard when={hasUnsavedChanges} />
+      <LeaveGuard when={form.isDirty} />
     </Page>
   );
 }
