@@ -1,5 +1,6 @@
 #!/usr/bin/env node
-import {existsSync} from 'node:fs';
+import {existsSync, readFileSync} from 'node:fs';
+import {parseEnv} from 'node:util';
 import {program} from 'commander';
 import pickBy from 'lodash/pickBy';
 import {backUpCommand, restoreCommand} from './cli/backup';
@@ -17,13 +18,15 @@ interface ServeOptions {
 }
 
 function settings({demo, host, port}: ServeOptions = {}): Settings {
-  if (existsSync('.env')) {
-    process.loadEnvFile();
-  }
-  const {RECEPTION_HOST, RECEPTION_PORT} = process.env;
+  // TextDecoder drops the mark that Notepad puts before the first line.
+  const file =
+    existsSync('.env') &&
+    parseEnv(new TextDecoder().decode(readFileSync('.env')));
+  const environment: NodeJS.ProcessEnv = {...file, ...process.env};
+  const {RECEPTION_HOST, RECEPTION_PORT} = environment;
   return readSettings({
     // The demo must reach neither a real database nor a real gateway.
-    ...(demo ? {RECEPTION_HOST, RECEPTION_PORT} : process.env),
+    ...(demo ? {RECEPTION_HOST, RECEPTION_PORT} : environment),
     ...pickBy({RECEPTION_HOST: host, RECEPTION_PORT: port}),
   });
 }

@@ -3,6 +3,7 @@ import type {FastifyInstance} from 'fastify';
 import type {Logger} from 'pino';
 import type {Database} from './database/database';
 import {migrate} from './database/migrate';
+import {databaseSetting} from './database/open';
 import {ensureServerState} from './database/serverState';
 import {keepHouse} from './housekeeping';
 import {createApp} from './http/createApp';
@@ -12,7 +13,7 @@ import {feedConfig} from './kiosks/config';
 import {trackPresence} from './kiosks/presence';
 import type {Clock} from './lib/clock';
 import {repeat} from './lib/repeat';
-import type {Settings} from './lib/settings';
+import {blame, type Settings} from './lib/settings';
 import {createMailer} from './mail/mailer';
 import type {Channels} from './notices/noticeSender';
 import {Outbox} from './notices/outbox';
@@ -69,7 +70,7 @@ export async function startServer(parts: Parts): Promise<Server> {
   const mailer = createMailer(settings);
   const channels = connectChannels(settings, mailer, log, clock);
   const outside = {...parts.standIns, ...channels.senders};
-  await prepareDatabase(database);
+  await prepareDatabase(database).catch(blame(databaseSetting(settings)));
 
   const services: Services = {
     settings,
@@ -101,7 +102,9 @@ export async function startServer(parts: Parts): Promise<Server> {
   if (parts.webRoot) {
     await serveWebApp(app, parts.webRoot);
   }
-  const url = await app.listen({host: settings.host, port: settings.port});
+  const url = await app
+    .listen({host: settings.host, port: settings.port})
+    .catch(blame('RECEPTION_HOST and RECEPTION_PORT'));
 
   const timers = [
     repeat(services, SWEEP_EVERY_MS, () => expireVisits(services)),

@@ -38,7 +38,7 @@ export const departmentApi = {
     summary: 'Rename a department',
     callers: 'admin',
     params: byId,
-    body: department.pick({name: true}).partial(),
+    body: newDepartment.partial(),
     response: department,
   },
   remove: {

@@ -34,11 +34,14 @@ export function clearable(
     .pipe(text.nullable());
 }
 
-export const id = line(1, 64);
+/** Ids are UUIDs, which some tools write in upper case. */
+export const id = line(1, 64).toLowerCase();
 export const byId = z.object({id});
 export const token = line(1, 200);
 export const language = z.enum(LANGUAGES);
-export const dateTime = z.iso.datetime({offset: true});
+export const dateTime = z.iso
+  .datetime({offset: true})
+  .or(z.iso.datetime({offset: true, precision: -1}));
 export const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 export const email = z.string().trim().toLowerCase().max(254).check(z.email());
 export const newPassword = z.string().min(8).max(200);
@@ -46,18 +49,30 @@ export const newPassword = z.string().min(8).max(200);
 /** An address that `POST /images` gave out, relative to the server. */
 export const imageUrl = z.string().regex(/^\/images\/[A-Za-z0-9]{1,64}$/);
 
-/** A text in each language that has one. Empty translations are dropped. */
+/** A value that `null` empties. The app never sends that, so the type leaves it out. */
+export function emptiable<Value>(
+  schema: z.ZodType<Value>,
+  empty: Value,
+): z.ZodType<Value, Value> {
+  return z.preprocess(
+    (value: Value) => (value === null ? empty : value),
+    schema,
+  );
+}
+
+/** A text in each language that has one. Empty and `null` translations are dropped. */
 export function translations(
   max: number,
 ): z.ZodType<Translations, Translations> {
-  return z
-    .partialRecord(language, line(0, max).optional())
-    .overwrite((texts) =>
-      Object.fromEntries(Object.entries(texts).filter(([, text]) => text)),
+  const texts = z
+    .partialRecord(language, emptiable(line(0, max), '').optional())
+    .overwrite((all) =>
+      Object.fromEntries(Object.entries(all).filter(([, text]) => text)),
     );
+  return emptiable<Translations>(texts, {});
 }
 
-export const pageQuery = z.object({after: line(1, 1000).optional()});
+export const pageQuery = z.object({after: line(0, 1000).optional()});
 export const searchQuery = pageQuery.extend({q: line(0, 100).optional()});
 
 export interface Page<Item> {

@@ -40,7 +40,6 @@ const ticketChange = z.object({
   /** `null` for a former employee. */
   staffName: z.string().nullable(),
 });
-export type TicketChange = z.infer<typeof ticketChange>;
 
 const staffTicket = ticket.extend({
   kioskId: id,

@@ -22,7 +22,7 @@ const quickReply = z.object({
 });
 export type QuickReply = z.infer<typeof quickReply>;
 
-const draft = z.object({id: id.optional(), text: quickReplyText});
+const draft = z.object({id: id.nullish(), text: quickReplyText});
 export type QuickReplyDraft = z.infer<typeof draft>;
 
 const drafts = z.array(draft).max(MAX_QUICK_REPLIES);

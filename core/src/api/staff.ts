@@ -5,6 +5,7 @@ import {
   clearable,
   dateTime,
   email,
+  emptiable,
   id,
   imageUrl,
   language,
@@ -50,7 +51,7 @@ export const staffFields = presence.extend({
   channels: z.array(channel).overwrite(distinct),
   role,
   /** Sub-companies that a receptionist covers besides their own. */
-  receptionFor: z.array(id).max(1000).overwrite(distinct),
+  receptionFor: emptiable(z.array(id).max(1000).overwrite(distinct), []),
   hidden: z.boolean(),
   language,
 });
@@ -71,7 +72,6 @@ export type StaffChange = z.infer<typeof staffChange>;
 export const newStaff = staffChange
   .required({firstName: true, lastName: true})
   .extend({subCompanyId: id});
-export type NewStaff = z.infer<typeof newStaff>;
 
 export const staffApi = {
   list: {

@@ -27,7 +27,7 @@ export const visitorDetails = z.object({
 });
 
 export const newVisit = visitorDetails
-  .extend({id: z.guid(), hostId: id.nullable(), language})
+  .extend({id: z.guid().toLowerCase(), hostId: id.nullable(), language})
   .refine(({isGroup, partySize}) => !isGroup || partySize >= MIN_GROUP_SIZE, {
     path: ['partySize'],
     message: `A group has ${MIN_GROUP_SIZE} people at least`,
@@ -82,7 +82,7 @@ export type StaffVisit = z.infer<typeof staffVisit>;
 export const replyText = line(1, MAX_REPLY_LENGTH);
 
 export const reply = z
-  .object({quickReplyId: id.optional(), text: replyText.optional()})
+  .object({quickReplyId: id.nullish(), text: replyText.nullish()})
   .refine(({quickReplyId, text}) => !quickReplyId !== !text, {
     path: ['text'],
     message: 'Give either quickReplyId or text',

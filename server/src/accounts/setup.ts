@@ -21,7 +21,7 @@ export async function setupToken({
   settings,
 }: Services): Promise<string | null> {
   const state = await readServerState(database.db);
-  return state.setupToken && (settings.setupToken?.trim() ?? state.setupToken);
+  return state.setupToken && (settings.setupToken ?? state.setupToken);
 }
 
 export async function setUp(

@@ -1,11 +1,11 @@
 import {fileURLToPath} from 'node:url';
 import {setFlagsFromString} from 'node:v8';
 import {setupToken} from '../accounts/setup';
-import {openDatabase} from '../database/open';
+import {databaseSetting, openDatabase} from '../database/open';
 import {systemClock} from '../lib/clock';
 import {createLog} from '../lib/log';
 import {loadSecret} from '../lib/secret';
-import type {Settings} from '../lib/settings';
+import {blame, type Settings} from '../lib/settings';
 import {startServer, type Parts, type Server} from '../server';
 import {print} from './print';
 
@@ -25,7 +25,9 @@ async function startOffice(
   parts: Omit<Parts, 'secret' | 'database'>,
 ): Promise<{server: Server; greeting: string}> {
   const {settings, log} = parts;
-  const database = await openDatabase(settings, log);
+  const database = await openDatabase(settings, log).catch(
+    blame(databaseSetting(settings)),
+  );
   const server = await startServer({
     ...parts,
     database,

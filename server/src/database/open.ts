@@ -10,6 +10,10 @@ export function sqlitePath({dataDir}: Settings): string {
   return join(dataDir, 'reception.sqlite');
 }
 
+export function databaseSetting({databaseUrl}: Settings): string {
+  return databaseUrl ? 'RECEPTION_DATABASE_URL' : 'RECEPTION_DATA_DIR';
+}
+
 export async function openDatabase(
   settings: Settings,
   log: Logger,

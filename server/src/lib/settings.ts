@@ -1,4 +1,6 @@
 import {resolve} from 'node:path';
+import mapValues from 'lodash/mapValues';
+import pickBy from 'lodash/pickBy';
 import * as z from 'zod';
 import {UsageError} from './apiError';
 
@@ -30,6 +32,7 @@ const variables = z.object({
   RECEPTION_SETUP_TOKEN: z.string().max(200, 'is too long').optional(),
   RECEPTION_TRUST_PROXY: z
     .string()
+    .refine((list) => !/\/0\b/.test(list), 'must not trust every address')
     .transform((list) => list.split(/[\s,]+/))
     .pipe(
       z.array(
@@ -41,7 +44,9 @@ const variables = z.object({
     .optional(),
   RECEPTION_SMTP_URL: url('smtp', 'smtps').optional(),
   RECEPTION_MAIL_FROM: z.string().includes('@', 'needs an address').optional(),
-  RECEPTION_SMS_URL: url('https', 'http').optional(),
+  RECEPTION_SMS_URL: url('https', 'http')
+    .regex(/^[^#]*$/, 'must have %23 in place of #')
+    .optional(),
   RECEPTION_SMS_BODY: z.string().optional(),
   RECEPTION_SMS_HEADERS: z.string().optional(),
   RECEPTION_SIP_URI: z
@@ -83,10 +88,9 @@ export interface Settings {
 export function readSettings(
   environment: Record<string, string | undefined>,
 ): Settings {
-  const given = Object.entries(environment).filter(([, value]) =>
-    value?.trim(),
+  const parsed = variables.safeParse(
+    pickBy(mapValues(environment, (value) => value?.trim())),
   );
-  const parsed = variables.safeParse(Object.fromEntries(given));
   const set = parsed.data;
   const problems = set
     ? NEEDS.filter(([name, needed]) => set[name] && !set[needed]).map(
@@ -123,5 +127,15 @@ export function readSettings(
       ? {uri: set.RECEPTION_SIP_URI, password: set.RECEPTION_SIP_PASSWORD}
       : undefined,
     sentryDsn: set.RECEPTION_SENTRY_DSN,
+  };
+}
+
+/** The system's and PostgreSQL's errors say what went wrong, but not which setting led there. */
+export function blame(setting: string): (error: unknown) => never {
+  return (error) => {
+    if (error instanceof Error && 'code' in error) {
+      throw new UsageError(`${error.message || error.code}. Check ${setting}.`);
+    }
+    throw error;
   };
 }

@@ -38,6 +38,10 @@ export function failedUrlRoute(app: FastifyInstance, services: Services): void {
     url: '/deliveries/:id/failed/:signature',
     schema: {hide: true, params},
     exposeHeadRoute: false,
+    // Only the address matters, so no body, however odd, may get the report refused.
+    async onRequest({raw}) {
+      raw.headers['content-type'] = 'application/octet-stream';
+    },
     async handler({params: {id, signature}}) {
       if (hashToken(signature) !== hashToken(signatureOf(services, id))) {
         throw new ApiError('not_found');

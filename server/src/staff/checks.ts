@@ -101,14 +101,14 @@ export async function applyChange(
     person.statusUntil = null;
   }
 
+  if (person.role !== before.role) {
+    await keepAnAdmin(db, before);
+  }
   if (person.status === 'custom' && !person.statusText) {
     throw required('statusText', 'for a custom status');
   }
   if (person.role !== 'admin' && !person.subCompanyId) {
     throw required('subCompanyId', 'for all but admins');
-  }
-  if (person.role !== before.role) {
-    await keepAnAdmin(db, before);
   }
   if (change.phone) {
     person.phone = await checkedPhone(db, change.phone);

@@ -7,7 +7,7 @@ import {mapPage, pageByName} from '../database/paging';
 import {lockOrganisation} from '../database/serverState';
 import type {DepartmentRow} from '../database/tables';
 import {route} from '../http/route';
-import {found} from '../lib/apiError';
+import {ApiError, found} from '../lib/apiError';
 import {requireSubCompanies} from '../organisation/references';
 import type {Services} from '../services';
 import {logStaffChanges} from './changeLog';
@@ -65,7 +65,14 @@ export function departmentRoutes(
   );
   route(app, departmentApi.update, ({params: {id}, body}) =>
     write(async (tx) => {
-      const department = {...(await beginChange(tx, id)), ...body};
+      const before = await beginChange(tx, id);
+      const department = {...before, ...body};
+      if (department.subCompanyId !== before.subCompanyId) {
+        throw new ApiError('invalid', {
+          field: 'subCompanyId',
+          message: 'subCompanyId: A department stays in its sub-company',
+        });
+      }
       const {name} = department;
       await tx.db
         .updateTable('department')

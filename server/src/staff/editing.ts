@@ -53,6 +53,13 @@ export async function deletePerson(tx: Tx, id: string): Promise<void> {
   const person = found(await findPerson(tx.db, id));
   await keepAnAdmin(tx.db, person);
   await tx.db.deleteFrom('staff').where('id', '=', id).execute();
+  // Outside servers quote the address that they refused.
+  await tx.db
+    .updateTable('delivery')
+    .set({error: null})
+    .where('staffId', '=', id)
+    .where('error', 'is not', null)
+    .execute();
   tx.publish('access.revoked', {id});
   await logStaffChanges(tx, [person]);
 }

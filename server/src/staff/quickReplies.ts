@@ -12,8 +12,10 @@ import type {Db, Tx} from '../database/database';
 import {preparedRows} from '../database/prepared';
 import {lockOrganisation} from '../database/serverState';
 import {route} from '../http/route';
+import {found} from '../lib/apiError';
 import {translator} from '../lib/translate';
 import type {Services} from '../services';
+import {findPerson} from './person';
 
 /** `null` stands for the organisation. */
 type Owner = string | null;
@@ -59,6 +61,9 @@ export async function saveQuickReplies(
   drafts: QuickReplyDraft[],
 ): Promise<void> {
   await lockOrganisation(tx);
+  if (owner) {
+    found(await findPerson(tx.db, owner));
+  }
   const replaced = await tx.db
     .deleteFrom('quickReply')
     .where('staffId', owner === null ? 'is' : '=', owner)

@@ -1,34 +1,44 @@
 import {sql} from 'kysely';
+import type {Tx} from '../database/database';
 import type {Services} from '../services';
 
 const VISITS_PER_WRITE = 500;
 
-/** Erases who came, and free text that may name them. That there was a visit stays. */
+/** Returns how many it erased. */
+async function eraseSome({db}: Tx, time: number): Promise<number> {
+  const old = await db
+    .selectFrom('visit')
+    .select('id')
+    // As a literal, so that the partial index serves it.
+    .where('visitorName', '<>', sql.lit(''))
+    .where('createdAt', '<', time)
+    .limit(VISITS_PER_WRITE)
+    .execute();
+  const ids = old.map(({id}) => id);
+  if (ids.length > 0) {
+    const quickReplyOnly = sql<string>`case when "replyTranslations" is not null then "replyText" end`;
+    await db
+      .updateTable('visit')
+      .set({visitorName: '', company: null, replyText: quickReplyOnly})
+      .where('id', 'in', ids)
+      .execute();
+    await db
+      .updateTable('delivery')
+      .set({error: null})
+      .where('visitId', 'in', ids)
+      .where('error', 'is not', null)
+      .execute();
+  }
+  return ids.length;
+}
+
+/** Erases who came, and the texts that may name them. That there was a visit stays. */
 export async function eraseVisitorsBefore(
   {database}: Services,
   time: number,
 ): Promise<void> {
-  let erased: bigint;
+  let erased: number;
   do {
-    ({numUpdatedRows: erased} = await database.write(({db}) =>
-      db
-        .updateTable('visit')
-        .set({
-          visitorName: '',
-          company: null,
-          replyText: sql`case when "replyTranslations" is not null then "replyText" end`,
-        })
-        .where(
-          'id',
-          'in',
-          db
-            .selectFrom('visit')
-            .select('id')
-            .where('visitorName', '<>', sql.lit(''))
-            .where('createdAt', '<', time)
-            .limit(VISITS_PER_WRITE),
-        )
-        .executeTakeFirstOrThrow(),
-    ));
-  } while (erased > 0n);
+    erased = await database.write((tx) => eraseSome(tx, time));
+  } while (erased === VISITS_PER_WRITE);
 }

@@ -56,6 +56,11 @@ export function planImport(people: FilePerson[], known: Known): Plan {
   const departments = new Map(
     known.departments.map((name) => [fold(name), name]),
   );
+  const hiddenNames = new Set(
+    known.staff
+      .filter(({hidden}) => hidden)
+      .map((person) => fold(fullName(person))),
+  );
   const newDepartments: string[] = [];
   const skipped: SkippedRow[] = [];
   const rows: ImportedRow[] = [];
@@ -76,9 +81,12 @@ export function planImport(people: FilePerson[], known: Known): Plan {
       skipped.push(skippedRow(person, fault, existing));
       continue;
     }
-    const {row, firstName, lastName, email, phone, hidden} = person;
+    const {row, firstName, lastName, email, phone} = person;
+    // A namesake may well be the hidden person, under another address.
+    const mayBeHidden = !existing && hiddenNames.has(fold(fullName(person)));
+    const hidden = person.hidden ?? (mayBeHidden || undefined);
     const department = person.department && departmentNamed(person.department);
-    const details = merge({...person, department}, existing);
+    const details = merge({...person, department, hidden}, existing);
     let action: ImportedRow['action'] = 'unchanged';
     if (!existing) {
       action = 'created';

@@ -1,6 +1,6 @@
 import {MAX_IMPORT_ROWS} from '@reception/core/api/staffImport';
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import {chardet} from 'jschardet';
 import maxBy from 'lodash/maxBy';
 import Papa from 'papaparse';
 import {ApiError} from '../../lib/apiError';
@@ -111,9 +111,14 @@ function readCsv(bytes: Buffer): string[][] {
 }
 
 function decode(bytes: Buffer): string {
-  try {
-    return iconv.decode(bytes, chardet.detect(bytes) ?? '');
-  } catch {
+  // A list of names is too little text to tell one old code page from another, so only our languages' is offered.
+  const {encoding} = chardet.detect(bytes, {
+    includeEncodings: ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'],
+    maxBytes: Number.MAX_SAFE_INTEGER,
+    compatNames: false,
+  });
+  if (!encoding) {
     throw new ApiError('not_a_table');
   }
+  return iconv.decode(bytes, encoding);
 }
