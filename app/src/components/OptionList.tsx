@@ -28,6 +28,12 @@ export function OptionList<Value>({
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const searchable = options.length >= SEARCHABLE_FROM;
+  // In a long list what is chosen comes first. The order then holds while boxes are ticked.
+  const [chosenAtFirst] = useState(searchable ? chosen : []);
+  const matches = options.filter(({label}) =>
+    plain(label).includes(plain(query)),
+  );
+  const wasChosen = ({value}: Option<Value>) => chosenAtFirst.includes(value);
   return (
     <>
       {searchable && (
@@ -38,7 +44,10 @@ export function OptionList<Value>({
         />
       )}
       <FlatList
-        data={options.filter(({label}) => plain(label).includes(plain(query)))}
+        data={[
+          ...matches.filter(wasChosen),
+          ...matches.filter((it) => !wasChosen(it)),
+        ]}
         keyExtractor={({value}) => String(value)}
         keyboardShouldPersistTaps="handled"
         style={searchable && styles.steady}

@@ -30,7 +30,7 @@ export function Switch({
         onPress={() => onChange(!value)}
         style={[styles.row, {minHeight: target, borderRadius: radius}]}>
         <View style={styles.words}>
-          <Text>{label}</Text>
+          <Text bold>{label}</Text>
           {hint ? (
             <Text variant="detail" color="muted">
               {hint}

@@ -1,23 +1,31 @@
+import {Stack} from 'components/Stack';
 import {usePageColumn} from 'components/usePageColumn';
-import type {ComponentProps, ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {HostPicker} from '../search/HostPicker';
+import {type ReactElement, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {HostList, type HostListProps} from '../search/HostList';
+import {HostSearchField} from '../search/HostSearchField';
 import {KioskPage} from './KioskPage';
 
-type Props = ComponentProps<typeof HostPicker> & {title: string};
+type PickerProps = Omit<HostListProps, 'query'>;
 
-function Column(picker: ComponentProps<typeof HostPicker>): ReactElement {
+function Picker(list: PickerProps): ReactElement {
+  const [query, setQuery] = useState('');
   return (
-    <View style={[usePageColumn(), styles.fill]}>
-      <HostPicker {...picker} />
-    </View>
+    <Stack style={[usePageColumn(), styles.fill]}>
+      <HostSearchField autoFocus value={query} onChange={setQuery} />
+      <HostList query={query} {...list} />
+    </Stack>
   );
 }
 
-export function HostPickerPage({title, ...picker}: Props): ReactElement {
+/** The search field over its results, as a screen of its own. */
+export function HostPickerPage({
+  title,
+  ...picker
+}: PickerProps & {title: string}): ReactElement {
   return (
     <KioskPage title={title} scroll={false}>
-      <Column {...picker} />
+      <Picker {...picker} />
     </KioskPage>
   );
 }

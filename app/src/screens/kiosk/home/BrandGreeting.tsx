@@ -28,7 +28,7 @@ export function BrandGreeting({
   const text = welcome || t('kiosk.home.welcome', {name});
   const headline = small ? 'heading' : 'display';
   return (
-    <Stack center>
+    <Stack center style={styles.greeting}>
       {logoUrl ? (
         // Logos are drawn for white paper.
         <View style={styles.plate}>
@@ -49,6 +49,7 @@ export function BrandGreeting({
 }
 
 const styles = StyleSheet.create({
+  greeting: {maxWidth: '100%'},
   plate: {
     padding: theme.space(3),
     borderRadius: theme.radius.large,

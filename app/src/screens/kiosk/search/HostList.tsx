@@ -4,10 +4,10 @@ import {Card} from 'components/Card';
 import {type ReactElement, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {HostRow} from 'screens/kiosk/search/HostRow';
-import {Typed} from 'screens/kiosk/search/MarkedText';
-import {MatchCount} from 'screens/kiosk/search/MatchCount';
-import {NoHosts} from 'screens/kiosk/search/NoHosts';
+import {HostRow} from './HostRow';
+import {Typed} from './MarkedText';
+import {MatchCount} from './MatchCount';
+import {NoHosts} from './NoHosts';
 import {useHostSearch} from 'store/directory/hooks';
 
 const USUAL_ROW_HEIGHT = 100;
@@ -20,7 +20,7 @@ export interface HostListProps {
   query: string;
   onPick: (host: DirectoryEntry) => void;
   /** Offered when nobody is found. */
-  onContactReception?: () => void;
+  onContactReception: () => void;
 }
 
 export function HostList({

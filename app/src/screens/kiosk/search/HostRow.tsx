@@ -2,9 +2,9 @@ import type {DirectoryEntry} from '@reception/core/api/directory';
 import {fullName} from '@reception/core/text/names';
 import {ListRow} from 'components/ListRow';
 import {memo, type ReactNode} from 'react';
-import {MarkedText} from 'screens/kiosk/search/MarkedText';
-import {PresenceDot} from 'screens/kiosk/search/PresenceDot';
-import {useHostLabels} from 'screens/kiosk/search/useHostLabels';
+import {MarkedText} from './MarkedText';
+import {PresenceDot} from './PresenceDot';
+import {useHostLabels} from './useHostLabels';
 import {absoluteUrl} from 'services/server';
 import {useCurrentStatus} from 'store/directory/hooks';
 
@@ -39,7 +39,7 @@ export const HostRow = memo(function Row({
         (department ?? subCompany) && (
           <>
             <MarkedText text={department ?? ''} />
-            {department && subCompany && ' · '}
+            {department && subCompany && '\u00A0· '}
             {subCompany}
           </>
         )

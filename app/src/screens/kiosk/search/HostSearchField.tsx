@@ -8,6 +8,11 @@ export function HostSearchField(
 ): ReactElement {
   const {t} = useTranslation();
   return (
-    <SearchField testID="staff-search" label={t('search.label')} {...props} />
+    <SearchField
+      testID="staff-search"
+      label={t('search.label')}
+      placeholder={t('search.placeholder')}
+      {...props}
+    />
   );
 }

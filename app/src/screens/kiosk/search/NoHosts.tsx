@@ -8,9 +8,16 @@ import {selectOffline} from 'store/connection/selectors';
 import {selectHasStaffCopy} from 'store/directory/selectors';
 import {useAppSelector} from 'store/hooks';
 
+const ICONS = {
+  loading: 'account-search-outline',
+  notLoaded: 'cloud-off-outline',
+  typeName: 'account-search-outline',
+  noMatch: 'account-question-outline',
+} as const;
+
 interface Props {
   hasSearched: boolean;
-  onContactReception?: () => void;
+  onContactReception: () => void;
 }
 
 /** Reads the same whether or not someone hidden nearly matched. */
@@ -19,43 +26,22 @@ export function NoHosts({
   onContactReception,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const hasCopy = useAppSelector(selectHasStaffCopy);
-  const isOffline = useAppSelector(selectOffline);
-  const reception = onContactReception && (
-    <Button
-      kind={hasSearched ? 'main' : 'outline'}
-      icon="room-service-outline"
-      label={t('search.contactReception')}
-      onPress={onContactReception}
-    />
-  );
-
-  function message() {
-    if (!hasCopy) {
-      return isOffline
-        ? ({icon: 'cloud-off-outline', title: t('search.notLoaded')} as const)
-        : ({
-            icon: 'account-search-outline',
-            title: t('search.loading'),
-          } as const);
-    }
-    return hasSearched
-      ? ({
-          icon: 'account-question-outline',
-          title: t('search.noMatch'),
-          hint: t('search.noMatchHint'),
-        } as const)
-      : ({
-          icon: 'account-search-outline',
-          title: t('search.typeName'),
-        } as const);
-  }
-
+  const withoutCopy = useAppSelector(selectOffline) ? 'notLoaded' : 'loading';
+  const withCopy = hasSearched ? 'noMatch' : 'typeName';
+  const reason = useAppSelector(selectHasStaffCopy) ? withCopy : withoutCopy;
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
-      <StateMessage {...message()}>
-        {!hasCopy && !isOffline && <Spinner />}
-        {reception}
+      <StateMessage
+        icon={ICONS[reason]}
+        title={t(`search.${reason}`)}
+        hint={reason === 'noMatch' ? t('search.noMatchHint') : undefined}>
+        {reason === 'loading' && <Spinner />}
+        <Button
+          kind={hasSearched ? 'main' : 'outline'}
+          icon="room-service-outline"
+          label={t('kiosk.contactReception')}
+          onPress={onContactReception}
+        />
       </StateMessage>
     </ScrollView>
   );
