@@ -1,5 +1,5 @@
 import {setup} from '@reception/core/api/accounts';
-import {LANGUAGE_NAMES, LANGUAGES} from '@reception/core/text/languages';
+import {LANGUAGES} from '@reception/core/text/languages';
 import {timezones} from '@reception/core/time/zones';
 import {Button} from 'components/Button';
 import {FormFailure} from 'components/form/FormFailure';
@@ -10,6 +10,7 @@ import {CardFrame} from 'layouts/CardFrame';
 import moment from 'moment-timezone';
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {languageOptions} from 'screens/languageOptions';
 import {useRequestForm} from 'screens/useRequestForm';
 import {useAppSelector} from 'store/hooks';
 import {setUp} from 'store/session/requests';
@@ -21,10 +22,7 @@ import {linkToken} from './linkToken';
 import {WELCOME_PATHS} from './navigators/routes';
 
 const schema = setup.extend({token: linkToken});
-const languages = LANGUAGES.map((value) => ({
-  value,
-  label: LANGUAGE_NAMES[value],
-}));
+const languages = languageOptions(LANGUAGES);
 
 function deviceTimezone(): string {
   const guess = moment.tz.guess();

@@ -1,12 +1,12 @@
 import type {DirectoryEntry} from '@reception/core/api/directory';
 import {readQuery} from '@reception/core/directory/query';
+import {Announcement} from 'components/Announcement';
 import {Card} from 'components/Card';
 import {type ReactElement, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {HostRow} from './HostRow';
 import {Typed} from './MarkedText';
-import {MatchCount} from './MatchCount';
 import {NoHosts} from './NoHosts';
 import {useHostSearch} from 'store/directory/hooks';
 
@@ -46,7 +46,14 @@ export function HostList({
 
   return (
     <View style={styles.space}>
-      <MatchCount matches={matches} />
+      <Announcement
+        text={
+          matches &&
+          (matches.more
+            ? t('search.foundMany')
+            : t('search.found', {count: matches.people.length}))
+        }
+      />
       <Card flush style={styles.card}>
         {matches?.people.length ? (
           <Typed value={readings}>
