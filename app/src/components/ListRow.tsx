@@ -46,12 +46,13 @@ export function ListRow({
     styles.main,
     {paddingHorizontal: padding, gap, minHeight: target},
   ];
+  const badge = chip && 'label' in chip ? <Chip {...chip} /> : chip;
   const content = (
     <>
       {avatar && <Avatar {...avatar} />}
       <Stack gap={1.5} style={styles.body}>
         <View style={styles.lines}>
-          <View style={[styles.words, isWide && styles.besideChip]}>
+          <View style={styles.words}>
             <View style={styles.title}>
               {beforeTitle ? (
                 <View style={[styles.firstLine, {height: font.body * 1.4}]}>
@@ -73,10 +74,11 @@ export function ListRow({
               </Text>
             ) : null}
           </View>
-          {chip && 'label' in chip ? <Chip {...chip} /> : chip}
+          {!isWide && badge}
         </View>
         {children}
       </Stack>
+      {isWide && badge ? <View style={styles.aside}>{badge}</View> : null}
       {onPress && !trailing && <Icon name="chevron-right" color="outline" />}
     </>
   );
@@ -121,7 +123,7 @@ const styles = StyleSheet.create({
     rowGap: theme.space(1),
   },
   words: {flexGrow: 1, flexShrink: 1},
-  besideChip: {flexBasis: '50%'},
+  aside: {maxWidth: '40%'},
   title: {flexDirection: 'row', gap: theme.space(2)},
   firstLine: {justifyContent: 'center'},
   shrinking: {flexShrink: 1},
