@@ -39,9 +39,13 @@ export const id = line(1, 64).toLowerCase();
 export const byId = z.object({id});
 export const token = line(1, 200);
 export const language = z.enum(LANGUAGES);
-export const dateTime = z.iso
-  .datetime({offset: true})
-  .or(z.iso.datetime({offset: true, precision: -1}));
+export const dateTime = z.union(
+  [
+    z.iso.datetime({offset: true}),
+    z.iso.datetime({offset: true, precision: -1}),
+  ],
+  'Must be a time such as 2027-01-06T15:00:00Z',
+);
 export const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 export const email = z.string().trim().toLowerCase().max(254).check(z.email());
 export const newPassword = z.string().min(8).max(200);

@@ -82,6 +82,8 @@ export interface DirectoryEntryRow {
   subCompanyId: string;
   staffId: string;
   revision: number;
+  /** The same but for presence and status, whose mere timing would tell a locked door who came and went. */
+  doorRevision: number;
 }
 
 export interface QuickReplyRow {

@@ -1,3 +1,4 @@
+import {setTimeout as delay} from 'node:timers/promises';
 import {SECOND_MS} from '@reception/core/time/durations';
 import chunk from 'lodash/chunk';
 import {toFlag} from '../database/columns';
@@ -7,6 +8,8 @@ import type {Services} from '../services';
 
 const CONFIRM_EVERY_MS = 30 * SECOND_MS;
 const KIOSKS_PER_WRITE = 250;
+/** Lets a batch gather: a sync to disk for each kiosk would slow their return. */
+const GATHER_MS = 50;
 
 /** A process that was killed leaves its kiosks marked, so the mark alone is not enough. */
 export function isOnline({online, lastSeen}: KioskRow, now: number): boolean {
@@ -24,6 +27,7 @@ export function trackPresence(services: Services): Stop {
   async function saveChanged(): Promise<void> {
     try {
       while (changed.size > 0) {
+        await delay(GATHER_MS);
         await database.write(async ({db}) => {
           const [ids = []] = chunk([...changed], KIOSKS_PER_WRITE);
           ids.forEach((id) => changed.delete(id));

@@ -1,5 +1,4 @@
 import chunk from 'lodash/chunk';
-import uniq from 'lodash/uniq';
 import type {Tx} from '../database/database';
 import {raiseRevision} from '../database/serverState';
 
@@ -22,6 +21,7 @@ declare module '../database/bus' {
 export async function logStaffChanges(
   tx: Tx,
   changed: Whereabouts[],
+  {presenceOnly = false} = {},
 ): Promise<void> {
   if (changed.length === 0) {
     return;
@@ -31,6 +31,7 @@ export async function logStaffChanges(
     staffId: id,
     subCompanyId: subCompanyId ?? '',
     revision: first + index,
+    doorRevision: first + index,
   }));
   for (const rows of chunk(entries, ROWS_PER_INSERT)) {
     await tx.db
@@ -39,7 +40,12 @@ export async function logStaffChanges(
       .onConflict((conflict) =>
         conflict
           .columns(['staffId', 'subCompanyId'])
-          .doUpdateSet((eb) => ({revision: eb.ref('excluded.revision')})),
+          .doUpdateSet((eb) => ({
+            revision: eb.ref('excluded.revision'),
+            doorRevision: presenceOnly
+              ? undefined
+              : eb.ref('excluded.doorRevision'),
+          })),
       )
       .execute();
   }
@@ -49,16 +55,4 @@ export async function logStaffChanges(
         ? 'many'
         : changed.map(({id, subCompanyId}) => ({id, subCompanyId})),
   });
-}
-
-export function logMove(
-  tx: Tx,
-  before: Whereabouts,
-  after: Whereabouts,
-): Promise<void> {
-  const places = uniq([before.subCompanyId, after.subCompanyId]);
-  return logStaffChanges(
-    tx,
-    places.map((subCompanyId) => ({id: after.id, subCompanyId})),
-  );
 }

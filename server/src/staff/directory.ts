@@ -27,6 +27,10 @@ export function cursorPrefix(epoch: string, scope: Scope): string {
   return `${epoch}.${scopeKey(scope)}.`;
 }
 
+export function revisionColumn(scope?: Scope): 'revision' | 'doorRevision' {
+  return scope?.outside ? 'doorRevision' : 'revision';
+}
+
 const SHOWN = [
   'firstName',
   'lastName',
@@ -44,6 +48,7 @@ export interface ChangeRow
     Pick<StaffRow, (typeof SHOWN)[number]>,
     Pick<DirectoryEntry, 'id' | 'subCompanyId' | 'department'> {
   revision: number;
+  doorRevision: number;
   /** The sub-company whose list changed, which the person may have left. */
   changedIn: string;
 }
@@ -60,14 +65,15 @@ export function readChanges(
     .leftJoin('department', 'department.id', 'departmentId')
     .select([
       'revision',
+      'doorRevision',
       'directoryEntry.subCompanyId as changedIn',
       'staffId as id',
       'staff.subCompanyId',
       'department.name as department',
       ...SHOWN,
     ])
-    .where('revision', '>', after)
-    .orderBy('revision')
+    .where(revisionColumn(scope), '>', after)
+    .orderBy(revisionColumn(scope))
     .limit(limit);
   const query = scope
     ? changes.where('directoryEntry.subCompanyId', 'in', scope.subCompanyIds)
@@ -78,7 +84,9 @@ export function readChanges(
 export async function latestRevision(db: Db, scope: Scope): Promise<number> {
   const {revision} = await db
     .selectFrom('directoryEntry')
-    .select((eb) => eb.fn.max<number | null>('revision').as('revision'))
+    .select((eb) =>
+      eb.fn.max<number | null>(revisionColumn(scope)).as('revision'),
+    )
     .where('subCompanyId', 'in', scope.subCompanyIds)
     .executeTakeFirstOrThrow();
   return revision ?? 0;
@@ -146,7 +154,7 @@ export async function changesSince(
   return {
     items,
     removed: reset ? [] : removed,
-    cursor: prefix + (page.at(-1)?.revision ?? after),
+    cursor: prefix + (page.at(-1)?.[revisionColumn(scope)] ?? after),
     more: rows.length > limit,
     reset,
   };

@@ -1,13 +1,14 @@
 import {randomUUID} from 'node:crypto';
-import type {StaffChange} from '@reception/core/api/staff';
+import {presence, type StaffChange} from '@reception/core/api/staff';
 import {coverageOf} from '@reception/core/visits/routing';
 import isEqual from 'lodash/isEqual';
+import uniqBy from 'lodash/uniqBy';
 import type {Tx} from '../database/database';
 import {lockOrganisation} from '../database/serverState';
 import {found} from '../lib/apiError';
 import {readOrganisation} from '../organisation/organisation';
 import type {Services} from '../services';
-import {logMove, logStaffChanges} from './changeLog';
+import {logStaffChanges} from './changeLog';
 import {applyChange, keepAnAdmin} from './checks';
 import {blankPerson, findPerson, staffRow, type Person} from './person';
 
@@ -44,7 +45,10 @@ export async function updatePerson(
   if (!isEqual(coverageOf(before), coverageOf(person))) {
     tx.publish('access.changed', {id});
   }
-  await logMove(tx, before, person);
+  const places = uniqBy([before, person], 'subCompanyId');
+  await logStaffChanges(tx, places, {
+    presenceOnly: Object.keys(change).every((field) => field in presence.shape),
+  });
 }
 
 /** Their account, sign-ins and quick replies go with the row. */
@@ -84,6 +88,6 @@ export async function lapseStatuses({
       .where('statusUntil', '<=', now)
       .returning(['id', 'subCompanyId'])
       .execute();
-    await logStaffChanges(tx, lapsed);
+    await logStaffChanges(tx, lapsed, {presenceOnly: true});
   });
 }

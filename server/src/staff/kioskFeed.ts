@@ -8,6 +8,7 @@ import {
   cursorPrefix,
   latestRevision,
   readChanges,
+  revisionColumn,
   scopeKey,
   type ChangeRow,
   type Scope,
@@ -92,12 +93,13 @@ export function feedKiosks({database, hub}: Services): void {
       return;
     }
     for (const group of groups.values()) {
+      const column = revisionColumn(group.scope);
       const theirs = rows.filter(
-        ({revision, changedIn}) =>
-          revision > group.revision &&
-          group.scope.subCompanyIds.includes(changedIn),
+        (row) =>
+          row[column] > group.revision &&
+          group.scope.subCompanyIds.includes(row.changedIn),
       );
-      advance(group, theirs.at(-1)?.revision ?? 0, theirs);
+      advance(group, Math.max(...theirs.map((row) => row[column])), theirs);
     }
     readUpTo = rows.at(-1)?.revision ?? readUpTo;
   }

@@ -51,7 +51,11 @@ export async function limitDoorNotices(
   const unanswered = await db
     .selectFrom('visit')
     .select('createdAt')
-    .where('hostId', visit.hostId === null ? 'is' : '=', visit.hostId)
+    .where((eb) =>
+      visit.viaReception
+        ? eb('viaReception', '=', 1)
+        : eb('hostId', '=', visit.hostId),
+    )
     .where('createdAt', '>', visit.createdAt - HOUR_MS)
     .where('kioskId', '=', visit.kioskId)
     .where('state', '!=', 'answered')

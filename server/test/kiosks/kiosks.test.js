@@ -1,6 +1,6 @@
 import {MINUTE_MS} from '@reception/core/time/durations';
 import {expect, test} from 'vitest';
-import {ADMIN_EMAIL, PASSWORD} from '../support/furnish.js';
+import {ADMIN_EMAIL, PASSWORD, visitTo} from '../support/furnish.js';
 import {startOffice} from '../support/office.js';
 
 test('branding and night hours reach an open kiosk, with the sub-companies in its order', async () => {
@@ -42,6 +42,19 @@ test('a kiosk at a locked door is never sent the Wi-Fi password', async () => {
   ).not.toContain('spaces');
 });
 
+test('a locked door gets five unanswered notices an hour to reception, whichever hosts they are about', async () => {
+  const office = await startOffice();
+  await office.addStaff({role: 'receptionist'});
+  const door = await office.addKiosk({outside: true});
+  const statuses = [];
+  while (statuses.length < 6) {
+    const away = await office.addStaff({status: 'holiday'});
+    statuses.push((await door.call('POST', '/visits', visitTo(away))).status);
+    await office.advance(MINUTE_MS);
+  }
+  expect(statuses).toEqual([200, 200, 200, 200, 200, 429]);
+});
+
 test('a kiosk is online while its socket is open, and keeps when it was last seen', async () => {
   const office = await startOffice();
   const kiosk = await office.addKiosk();
@@ -57,12 +70,10 @@ test('a kiosk is online while its socket is open, and keeps when it was last see
   await office.advance(5 * MINUTE_MS);
   await expect.poll(record).toMatchObject({online: true});
   socket.close();
-  await expect
-    .poll(record)
-    .toMatchObject({
-      online: false,
-      lastSeen: new Date(office.clock.now()).toISOString(),
-    });
+  await expect.poll(record).toMatchObject({
+    online: false,
+    lastSeen: new Date(office.clock.now()).toISOString(),
+  });
 });
 
 test("only an admin's sign-in ends kiosk mode", async () => {

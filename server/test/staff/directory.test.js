@@ -103,6 +103,28 @@ test('a kiosk that is moved outside is told to drop its copy, and hears no more 
   expect(items[0]).not.toHaveProperty('isIn');
 });
 
+test('a locked door cannot tell who came or went from when their row is sent', async () => {
+  const {admin, addStaff, addKiosk} = await startOffice();
+  const [person, other] = [await addStaff(), await addStaff()];
+  const door = await addKiosk({outside: true});
+  const socket = await door.connect();
+  const {cursor} = await door.get('/staff');
+
+  await admin.patch(`/staff/${person.id}/status`, {
+    isIn: true,
+    status: 'meeting',
+  });
+  expect(await door.get(`/staff?since=${cursor}`)).toMatchObject({
+    items: [],
+    cursor,
+  });
+  await admin.patch(`/staff/${other.id}`, {lastName: 'Renamed'});
+  expect(await socket.event('staff.changed')).toMatchObject({
+    from: cursor,
+    items: [{id: other.id}],
+  });
+});
+
 test('a long list comes in pages, and a cursor that makes no sense starts it over', async () => {
   const {admin, subCompany, addKiosk} = await startOffice();
   const rows = times(4100, (index) => `Person,Number ${index}`);
@@ -181,6 +203,7 @@ test('after any run of changes, a copy kept by its cursor equals a fresh one', a
     (n, m) =>
       admin.patch(`/kiosks/${kiosk.id}`, {
         subCompanyIds: [pick(places, n), pick(places, m)],
+        outside: m % 3 === 0,
       }),
   ];
 

@@ -36,9 +36,11 @@ export function createStaffTables(db: Kysely<unknown>): Promise<void> {
       "subCompanyId" text not null,
       "staffId" text not null,
       "revision" bigint not null,
+      "doorRevision" bigint not null,
       primary key ("staffId", "subCompanyId")
     );
     create index "entryBySubCompany" on "directoryEntry" ("subCompanyId", "revision");
+    create index "entryAtDoor" on "directoryEntry" ("subCompanyId", "doorRevision");
     create index "entryByRevision" on "directoryEntry" ("revision");
 
     create table "quickReply" (
