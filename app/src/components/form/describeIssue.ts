@@ -52,15 +52,15 @@ export function describeIssue(issue: Issue, t: TFunction): string {
   if (isEmpty(issue.input)) {
     return t('common.problem.required');
   }
+  if (issue.input === INCOMPLETE) {
+    return t('common.problem.incomplete');
+  }
   switch (issue.code) {
     case 'too_small':
       return tooSmall(issue, t);
     case 'too_big':
       return tooBig(issue, t);
     case 'invalid_format':
-      if (issue.input === INCOMPLETE) {
-        return t('common.problem.incomplete');
-      }
       return t(
         issue.format === 'email'
           ? 'common.problem.email'

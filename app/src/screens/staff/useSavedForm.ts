@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import type * as z from 'zod';
 import type {SchemaForm} from 'components/form/useSchemaForm';
 import {useSentForm} from 'screens/useSentForm';
-import {showMessage} from 'store/feedback/slice';
+import {feedbackDismissed, showMessage} from 'store/feedback/slice';
 import {useAppDispatch} from 'store/hooks';
 import type {Outcome} from 'store/requests';
 
@@ -73,5 +73,11 @@ export function useSavedForm<
   });
   useEffect(() => follow(), [stored]);
 
-  return {...form, save: submit, saving: pending};
+  function save(): void {
+    // An earlier "Saved" would cover this attempt's failure, and belie it.
+    dispatch(feedbackDismissed());
+    submit();
+  }
+
+  return {...form, save, saving: pending};
 }
