@@ -1,6 +1,6 @@
 import {execFileSync} from 'node:child_process';
 import sharp from 'sharp';
-import swedish from '../core/src/locales/sv';
+import swedish from '../core/src/locales/sv.json' with {type: 'json'};
 import {lacks} from '../server/test/support/installed.js';
 import {expectAccessible} from './support/accessibility.js';
 import {expect, test} from './support/test.js';

@@ -2,7 +2,7 @@ import {readFileSync} from 'node:fs';
 import sharp from 'sharp';
 import type {Plugin, PluginOption} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
-import common from '../../core/src/locales/en/common.json' with {type: 'json'};
+import en from '../../core/src/locales/en.json' with {type: 'json'};
 
 /** Before compression. Workbox would refuse the app's script at 2 MB. */
 const LARGEST_FILE_BYTES = 8 * 1024 * 1024;
@@ -87,8 +87,8 @@ export function pwa(): PluginOption {
       },
       manifest: {
         id: '/app/',
-        name: common.appName,
-        short_name: common.reception,
+        name: en.common.appName,
+        short_name: en.common.reception,
         start_url: '/app/',
         scope: '/',
         display: 'fullscreen',

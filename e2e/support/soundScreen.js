@@ -1,14 +1,12 @@
-import {readdirSync} from 'node:fs';
-import {basename, join} from 'node:path';
+import {join} from 'node:path';
 import {expect} from '@playwright/test';
+import en from '../../core/src/locales/en.json' with {type: 'json'};
 import {violations} from './accessibility.js';
 import {PHONE, PORTRAIT, TABLET} from './test.js';
 
 const {SCREENSHOTS_DIR} = process.env;
 
-const AREAS = readdirSync(
-  new URL('../../core/src/locales/en', import.meta.url),
-).map((file) => basename(file, '.json'));
+const AREAS = Object.keys(en);
 const RAW_TEXT = new RegExp(
   `(?<![\\w@./-])(${AREAS.join('|')})\\.[a-z]\\w*|\\{\\{|\\bundefined\\b|\\bNaN\\b|\\[object `,
   'g',

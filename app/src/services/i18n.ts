@@ -1,5 +1,5 @@
 import {loadMessages, type Messages} from '@reception/core/locales/catalogue';
-import en from '@reception/core/locales/en';
+import en from '@reception/core/locales/en.json';
 import type {Language} from '@reception/core/text/languages';
 import {createInstance} from 'i18next';
 import {initReactI18next, useTranslation} from 'react-i18next';

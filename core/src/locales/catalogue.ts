@@ -1,5 +1,5 @@
 import type {Language} from '../text/languages';
-import en from './en';
+import en from './en.json';
 
 export type Messages = typeof en;
 
@@ -7,11 +7,11 @@ export type Messages = typeof en;
 export const loadMessages: Record<Language, () => Promise<{default: object}>> =
   {
     en: async () => ({default: en}),
-    sv: () => import('./sv'),
-    nb: () => import('./nb'),
-    da: () => import('./da'),
-    fi: () => import('./fi'),
-    de: () => import('./de'),
-    fr: () => import('./fr'),
-    es: () => import('./es'),
+    sv: () => import('./sv.json'),
+    nb: () => import('./nb.json'),
+    da: () => import('./da.json'),
+    fi: () => import('./fi.json'),
+    de: () => import('./de.json'),
+    fr: () => import('./fr.json'),
+    es: () => import('./es.json'),
   };

@@ -1,5 +1,5 @@
 import {ERROR_STATUS, type ErrorCode} from '@reception/core/api/errors';
-import en from '@reception/core/locales/en';
+import en from '@reception/core/locales/en.json';
 
 interface Details {
   /** In English. Without it, the code's own text is used. */

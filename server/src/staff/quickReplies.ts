@@ -4,7 +4,7 @@ import {
   type QuickReply,
   type QuickReplyDraft,
 } from '@reception/core/api/quickReplies';
-import en from '@reception/core/locales/en';
+import en from '@reception/core/locales/en.json';
 import {LANGUAGES} from '@reception/core/text/languages';
 import type {FastifyInstance} from 'fastify';
 import {fromJson, toJson} from '../database/columns';
