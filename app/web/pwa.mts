@@ -2,13 +2,11 @@ import {readFileSync} from 'node:fs';
 import sharp from 'sharp';
 import type {Plugin, PluginOption} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
+import {COLOURS} from '../../core/src/look/colours.ts';
 import en from '../../core/src/locales/en.json' with {type: 'json'};
 
 /** Before compression. Workbox would refuse the app's script at 2 MB. */
 const LARGEST_FILE_BYTES = 8 * 1024 * 1024;
-// As in src/theme, which Node cannot load as a module.
-const BRAND = '#C2500A';
-const GROUND = '#F5F5F4';
 const ICON_SIDES = [192, 512];
 const iconPath = (side: number): string => `icons/${side}.png`;
 
@@ -29,7 +27,7 @@ function homeScreenIcons(): Plugin {
       for (const side of ICON_SIDES) {
         const source = await sharp(mark)
           .resize(side)
-          .flatten({background: BRAND})
+          .flatten({background: COLOURS.brand})
           .png({palette: true})
           .toBuffer();
         this.emitFile({type: 'asset', fileName: iconPath(side), source});
@@ -92,8 +90,8 @@ export function pwa(): PluginOption {
         start_url: '/app/',
         scope: '/',
         display: 'fullscreen',
-        theme_color: BRAND,
-        background_color: GROUND,
+        theme_color: COLOURS.brand,
+        background_color: COLOURS.ground,
         icons: ICON_SIDES.map((side) => ({
           src: `/${iconPath(side)}`,
           sizes: `${side}x${side}`,

@@ -4,7 +4,11 @@ const ADDRESS =
   /^(?:(https?):\/\/)?([^\s/?#@:]+|\[[\da-f:]+\])(:\d{1,5})?(?:[/?#].*)?$/i;
 
 /** Takes a bare name or any link from the server, and gives its origin. */
-export function serverAddress({allowHttp}: {allowHttp: boolean}): z.ZodType<string, string> {
+export function serverAddress({
+  allowHttp,
+}: {
+  allowHttp: boolean;
+}): z.ZodType<string, string> {
   return z
     .string()
     .trim()

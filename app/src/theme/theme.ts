@@ -1,23 +1,13 @@
+import {COLOURS} from '@reception/core/look/colours';
+
 const SPACING_UNIT = 4;
 
 /** The values of LOOK.md. */
 export const theme = {
   colors: {
-    brand: '#C2500A',
-    brandDeep: '#8F3900',
+    ...COLOURS,
     brandBright: '#F88F1F',
-    brandTint: '#FFF1E4',
-    action: '#0A7D40',
-    actionTint: '#E3F5EA',
-    warning: '#7A4B00',
-    warningTint: '#FFF3D6',
-    danger: '#B3261E',
-    dangerTint: '#FDECEA',
-    text: '#1F2328',
-    muted: '#59616B',
-    ground: '#F5F5F4',
     card: '#FFFFFF',
-    line: '#E1E1DE',
     /** The edge of a control, which needs more contrast than a line. */
     outline: '#878D94',
     neutralTint: '#EBEBE9',

@@ -1,7 +1,8 @@
+import {COLOURS} from '@reception/core/look/colours';
 import type {Language} from '@reception/core/text/languages';
 import type {FastifyReply} from 'fastify';
 import escape from 'lodash/escape';
-import {COLOURS, PAGE_STYLE} from './pageStyle';
+import {PAGE_STYLE} from './pageStyle';
 
 /** Markup that is safe to place as it is. */
 export class Html {

@@ -1,6 +1,7 @@
 import {loadMessages, type Messages} from '@reception/core/locales/catalogue';
 import {LANGUAGES, type Language} from '@reception/core/text/languages';
 import {createInstance, type TFunction} from 'i18next';
+import memoize from 'lodash/memoize';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -25,6 +26,6 @@ await i18n.init({
   interpolation: {escapeValue: false},
 });
 
-export function translator(language: Language): Translate {
-  return i18n.getFixedT(language);
-}
+export const translator = memoize((language: Language): Translate =>
+  i18n.getFixedT(language),
+);

@@ -1,6 +1,6 @@
+import {COLOURS} from '@reception/core/look/colours';
 import type {Language} from '@reception/core/text/languages';
 import {html} from '../http/html';
-import {COLOURS} from '../http/pageStyle';
 import type {Mail} from './mailer';
 
 export interface MailContent {

@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import websocket from '@fastify/websocket';
 import {
   CLOSE_UNAUTHENTICATED,
@@ -7,6 +8,7 @@ import {
 import {SECOND_MS} from '@reception/core/time/durations';
 import type {FastifyInstance} from 'fastify';
 import attempt from 'lodash/attempt';
+import chunk from 'lodash/chunk';
 import {LRUCache} from 'lru-cache';
 import type {RawData, WebSocket} from 'ws';
 import {identify, type Caller} from '../access/caller';
@@ -19,6 +21,7 @@ export const MAX_MESSAGE_BYTES = 4096;
 export const AUTH_WITHIN_MS = 5 * SECOND_MS;
 export const MAX_STRANGERS = 5000;
 export const HEARTBEAT_MS = 30 * SECOND_MS;
+const PINGS_PER_TURN = 50;
 const CLOSE_BAD_MESSAGE = 1008;
 const PONG = JSON.stringify({type: 'pong'});
 
@@ -109,17 +112,26 @@ function dropSilentSockets(app: FastifyInstance, {clock}: Services): void {
   const owingPong = new WeakSet<WebSocket>();
   let cancel = clock.after(HEARTBEAT_MS, beat);
 
-  function beat(): void {
-    for (const socket of app.websocketServer.clients) {
-      if (owingPong.has(socket)) {
-        socket.terminate();
-      } else {
-        owingPong.add(socket);
-        socket.once('pong', () => owingPong.delete(socket));
-        socket.ping();
-      }
+  function check(socket: WebSocket): void {
+    if (owingPong.has(socket)) {
+      socket.terminate();
+    } else {
+      owingPong.add(socket);
+      socket.once('pong', () => owingPong.delete(socket));
+      socket.ping();
     }
+  }
+
+  async function beat(): Promise<void> {
     cancel = clock.after(HEARTBEAT_MS, beat);
+    // A few at a time, so that thousands of pings hold up no reply.
+    for (const some of chunk(
+      [...app.websocketServer.clients],
+      PINGS_PER_TURN,
+    )) {
+      some.forEach(check);
+      await setImmediate();
+    }
   }
   app.addHook('onClose', async () => cancel());
 }

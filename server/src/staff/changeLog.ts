@@ -38,14 +38,12 @@ export async function logStaffChanges(
       .insertInto('directoryEntry')
       .values(rows)
       .onConflict((conflict) =>
-        conflict
-          .columns(['staffId', 'subCompanyId'])
-          .doUpdateSet((eb) => ({
-            revision: eb.ref('excluded.revision'),
-            doorRevision: presenceOnly
-              ? undefined
-              : eb.ref('excluded.doorRevision'),
-          })),
+        conflict.columns(['staffId', 'subCompanyId']).doUpdateSet((eb) => ({
+          revision: eb.ref('excluded.revision'),
+          doorRevision: presenceOnly
+            ? undefined
+            : eb.ref('excluded.doorRevision'),
+        })),
       )
       .execute();
   }

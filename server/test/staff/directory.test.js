@@ -22,8 +22,8 @@ function copyAt(kiosk) {
     cursor: () => cursor,
     people: () => sortBy([...people.values()], 'id'),
     async sync() {
-      while (apply(await kiosk.get(`/staff?since=${cursor}`)).more);
-      return this.people();
+      const {more} = apply(await kiosk.get(`/staff?since=${cursor}`));
+      return more ? this.sync() : this.people();
     },
   };
 }

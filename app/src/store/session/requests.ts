@@ -1,7 +1,9 @@
 import type {Credentials, Setup} from '@reception/core/api/accounts';
 import {createRequest} from 'store/requests';
 
-export const chooseServer = createRequest<{address: string}>('session/chooseServer');
+export const chooseServer = createRequest<{address: string}>(
+  'session/chooseServer',
+);
 export const setUp = createRequest<Setup>('session/setUp');
 export const pair = createRequest<string>('session/pair');
 export const signIn = createRequest<Credentials>('session/signIn');
