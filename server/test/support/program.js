@@ -1,4 +1,5 @@
 import {spawn} from 'node:child_process';
+import {randomInt} from 'node:crypto';
 import {once} from 'node:events';
 import {createServer} from 'node:net';
 import {stripVTControlCharacters} from 'node:util';
@@ -38,13 +39,28 @@ export function runProgram(name, args, options) {
   };
 }
 
-/** For programs that cannot be given port 0. */
+async function isFree(port) {
+  const server = createServer().listen(port, '127.0.0.1');
+  try {
+    await once(server, 'listening');
+  } catch {
+    return false;
+  }
+  await once(server.close(), 'close');
+  return true;
+}
+
+/**
+ * For programs that cannot be given port 0. The ports lie below those that the system hands out,
+ * so no connection takes one meanwhile, and the next one up is free too, which baresip needs.
+ */
 export async function freePorts(count) {
-  const servers = Array.from({length: count}, () =>
-    createServer().listen(0, '127.0.0.1'),
-  );
-  await Promise.all(servers.map((server) => once(server, 'listening')));
-  const ports = servers.map((server) => server.address().port);
-  await Promise.all(servers.map((server) => once(server.close(), 'close')));
-  return ports;
+  const ports = new Set();
+  while (ports.size < count) {
+    const port = 2 * randomInt(6000, 16_000);
+    if ((await isFree(port)) && (await isFree(port + 1))) {
+      ports.add(port);
+    }
+  }
+  return [...ports];
 }
