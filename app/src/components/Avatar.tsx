@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {Image, StyleSheet} from 'react-native';
+import {theme} from 'theme/theme';
 import {Disc} from './Disc';
 import type {IconName} from './Icon';
 import {IconDisc} from './IconDisc';
@@ -40,16 +41,18 @@ export function Avatar({
         bold
         color="brandDeep"
         allowFontScaling={false}
-        style={{fontSize: Math.round(side * 0.38)}}>
+        size={Math.round(side * 0.38)}>
         {initials(name)}
       </Text>
       {photoUrl ? (
         <Image
           key={photoUrl}
           source={{uri: photoUrl}}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.round]}
         />
       ) : null}
     </Disc>
   );
 }
+
+const styles = StyleSheet.create({round: {borderRadius: theme.radius.round}});

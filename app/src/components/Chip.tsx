@@ -1,8 +1,9 @@
-import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {memo, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {fills} from 'theme/sheets';
 import {theme, TONES, type Tone} from 'theme/theme';
 import {Icon, type IconName} from './Icon';
-import {useScale} from './scale';
+import {scaledStyles, useScale} from './scale';
 import {Text} from './Text';
 
 export interface ChipProps {
@@ -12,30 +13,26 @@ export interface ChipProps {
   testID?: string;
 }
 
-export function Chip({
+export const Chip = memo(function Pill({
   label,
   tone = 'neutral',
   icon,
   testID,
 }: ChipProps): ReactElement {
   const {font} = useScale();
+  const styles = useStyles();
   const {ink, tint} = TONES[tone];
   return (
-    <View
-      testID={testID}
-      style={[
-        styles.chip,
-        {backgroundColor: theme.colors[tint], borderRadius: font.detail},
-      ]}>
+    <View testID={testID} style={[styles.chip, fills[tint]]}>
       {icon && <Icon name={icon} size={font.detail + 2} color={ink} />}
       <Text variant="detail" color={ink} style={styles.label}>
         {label}
       </Text>
     </View>
   );
-}
+});
 
-const styles = StyleSheet.create({
+const useStyles = scaledStyles(({font}) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -43,6 +40,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: theme.space(2.5),
     paddingVertical: theme.space(0.75),
+    borderRadius: font.detail,
   },
   label: {flexShrink: 1, fontWeight: '600', fontVariant: ['tabular-nums']},
-});
+}));

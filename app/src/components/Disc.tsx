@@ -1,5 +1,6 @@
 import type {PropsWithChildren, ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
+import {fills, sheetFor} from 'theme/sheets';
 import {theme, type Color} from 'theme/theme';
 
 type Props = PropsWithChildren<{size: number; color: Color}>;
@@ -7,22 +8,18 @@ type Props = PropsWithChildren<{size: number; color: Color}>;
 /** The decorative circle behind an icon or initials. */
 export function Disc({size, color, children}: Props): ReactElement {
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.disc,
-        {width: size, height: size, backgroundColor: theme.colors[color]},
-      ]}>
+    <View aria-hidden style={[sized(size).disc, fills[color]]}>
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const sized = sheetFor((size: number) => ({
   disc: {
+    width: size,
+    height: size,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: theme.radius.round,
-    overflow: 'hidden',
   },
-});
+}));

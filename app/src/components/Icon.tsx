@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {theme, type Color} from 'theme/theme';
 import {useScale} from './scale';
 
@@ -15,7 +15,11 @@ interface Props {
   color?: Color;
 }
 
-export function Icon({name, size, color = 'muted'}: Props): ReactElement {
+export const Icon = memo(function Glyph({
+  name,
+  size,
+  color = 'muted',
+}: Props): ReactElement {
   const scale = useScale();
   const side = size ?? scale.icon;
   return (
@@ -27,4 +31,4 @@ export function Icon({name, size, color = 'muted'}: Props): ReactElement {
       style={{width: side, height: side, lineHeight: side}}
     />
   );
-}
+});

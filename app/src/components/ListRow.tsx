@@ -1,14 +1,24 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Pressable, View} from 'react-native';
+import type {Scale} from 'theme/scales';
+import {fills} from 'theme/sheets';
 import {theme} from 'theme/theme';
 import {Avatar, type AvatarProps} from './Avatar';
 import {Chip, type ChipProps} from './Chip';
 import {Icon} from './Icon';
-import {useScale} from './scale';
-import {Stack} from './Stack';
+import {scaledStyles} from './scale';
 import {Text} from './Text';
-import {Touchable} from './Touchable';
-import {useIsWide} from './useIsWide';
+
+const INSET = theme.space(3);
+
+/** Of a row with an avatar. */
+export const leastRowHeight = ({avatar}: Scale): number => avatar + 2 * INSET;
+
+interface Pointing {
+  pressed: boolean;
+  /** Only in a browser. */
+  hovered?: boolean;
+}
 
 export interface ListRowProps {
   title: string;
@@ -40,82 +50,84 @@ export function ListRow({
   onPress,
   testID,
 }: ListRowProps): ReactElement {
-  const {padding, gap, target, font} = useScale();
-  const isWide = useIsWide();
-  const mainStyle = [
-    styles.main,
-    {paddingHorizontal: padding, gap, minHeight: target},
-  ];
-  const badge = chip && 'label' in chip ? <Chip {...chip} /> : chip;
+  const styles = useStyles();
+  const mainStyle = [styles.main, trailing ? styles.beside : styles.ruled];
   const content = (
     <>
       {avatar && <Avatar {...avatar} />}
-      <Stack gap={1.5} style={styles.body}>
-        <View style={styles.lines}>
-          <View style={styles.words}>
-            <View style={styles.title}>
-              {beforeTitle ? (
-                <View style={[styles.firstLine, {height: font.body * 1.4}]}>
-                  {beforeTitle}
-                </View>
-              ) : null}
-              <Text bold style={styles.shrinking}>
-                {titleContent ?? title}
-              </Text>
-            </View>
-            {detail ? (
-              <Text variant="detail" color="muted">
-                {detail}
-              </Text>
-            ) : null}
-            {accent ? (
-              <Text variant="detail" color="brandDeep">
-                {accent}
-              </Text>
-            ) : null}
+      <View style={styles.lines}>
+        <View style={styles.words}>
+          <View style={styles.title}>
+            {beforeTitle}
+            <Text bold style={styles.shrinking}>
+              {titleContent ?? title}
+            </Text>
           </View>
-          {!isWide && badge}
+          {detail ? (
+            <Text variant="detail" color="muted">
+              {detail}
+            </Text>
+          ) : null}
+          {accent ? (
+            <Text variant="detail" color="brandDeep">
+              {accent}
+            </Text>
+          ) : null}
         </View>
-        {children}
-      </Stack>
-      {isWide && badge ? <View style={styles.aside}>{badge}</View> : null}
+        {chip && 'label' in chip ? <Chip {...chip} /> : chip}
+        {children ? <View style={styles.below}>{children}</View> : null}
+      </View>
       {onPress && !trailing && <Icon name="chevron-right" color="outline" />}
     </>
   );
-  return (
-    <View style={styles.row}>
-      {onPress ? (
-        <Touchable testID={testID} onPress={onPress} style={mainStyle}>
-          {content}
-        </Touchable>
-      ) : (
-        <View testID={testID} style={mainStyle}>
-          {content}
-        </View>
-      )}
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+  const main = onPress ? (
+    // Shaded, not rippled: a ripple costs too much to draw for each row on each keystroke.
+    <Pressable
+      role="button"
+      testID={testID}
+      onPress={() => onPress()}
+      style={({pressed, hovered}: Pointing) => [
+        mainStyle,
+        hovered && fills.ground,
+        pressed && fills.line,
+      ]}>
+      {content}
+    </Pressable>
+  ) : (
+    <View testID={testID} style={mainStyle}>
+      {content}
     </View>
+  );
+  return trailing ? (
+    <View style={[styles.row, styles.ruled]}>
+      {main}
+      <View style={[styles.row, styles.trailing]}>{trailing}</View>
+    </View>
+  ) : (
+    main
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    backgroundColor: theme.colors.card,
+const useStyles = scaledStyles(({padding, gap, target}) => ({
+  row: {flexDirection: 'row', alignItems: 'center'},
+  ruled: {
     borderColor: theme.colors.line,
     borderTopWidth: 1,
     // The first row's line then falls outside its card.
     marginTop: -1,
   },
   main: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: theme.space(3),
+    gap,
+    minHeight: target,
+    paddingHorizontal: padding,
+    paddingVertical: INSET,
   },
-  body: {flex: 1},
+  beside: {flex: 1},
+  // The chip goes under words that need its room.
   lines: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -123,13 +135,8 @@ const styles = StyleSheet.create({
     rowGap: theme.space(1),
   },
   words: {flexGrow: 1, flexShrink: 1},
-  aside: {maxWidth: '40%'},
   title: {flexDirection: 'row', gap: theme.space(2)},
-  firstLine: {justifyContent: 'center'},
   shrinking: {flexShrink: 1},
-  trailing: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: theme.space(2),
-  },
-});
+  below: {width: '100%', gap: theme.space(1.5)},
+  trailing: {paddingRight: theme.space(2)},
+}));

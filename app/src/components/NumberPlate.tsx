@@ -78,12 +78,14 @@ export function NumberPlate({
   plate: string;
   size: number;
 }): ReactElement {
+  const lettering = usePlateLettering(plate, size);
   return (
     <PlateFrame size={size}>
       <Text
         variant="display"
         testID="ticket-plate"
-        {...usePlateLettering(plate, size)}>
+        size={lettering.style.fontSize}
+        {...lettering}>
         {plate}
       </Text>
     </PlateFrame>

@@ -5,18 +5,25 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import type {TextVariant} from 'theme/scales';
-import {theme, type Color} from 'theme/theme';
+import {inks, sheetFor} from 'theme/sheets';
+import type {Color} from 'theme/theme';
 import {useScale} from './scale';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
+  /** In place of the variant's size. */
+  size?: number;
   color?: Color;
   bold?: boolean;
   center?: boolean;
 }
 
+export const runningLineHeight = (fontSize: number): number =>
+  Math.round(fontSize * 1.4);
+
 export function Text({
   variant = 'body',
+  size,
   color = 'text',
   bold,
   center,
@@ -24,17 +31,14 @@ export function Text({
   ...rest
 }: TextProps): ReactElement {
   const isRunningText = variant === 'body' || variant === 'detail';
-  const scale = useScale();
-  const fontSize = StyleSheet.flatten(style)?.fontSize ?? scale.font[variant];
+  const {font} = useScale();
+  const {running, headline} = sized(size ?? font[variant]);
   return (
     <NativeText
       {...rest}
       style={[
-        {
-          color: theme.colors[color],
-          fontSize,
-          lineHeight: Math.round(fontSize * (isRunningText ? 1.4 : 1.2)),
-        },
+        isRunningText ? running : headline,
+        inks[color],
         styles.wrapping,
         (bold ?? !isRunningText) && styles.bold,
         center && styles.center,
@@ -43,6 +47,11 @@ export function Text({
     />
   );
 }
+
+const sized = sheetFor((fontSize: number) => ({
+  running: {fontSize, lineHeight: runningLineHeight(fontSize)},
+  headline: {fontSize, lineHeight: Math.round(fontSize * 1.2)},
+}));
 
 const styles = StyleSheet.create({
   // Without the minimum, a browser lets one long word push out of a row.

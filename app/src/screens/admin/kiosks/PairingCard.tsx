@@ -42,6 +42,7 @@ function PairingCode({
           color="brandDeep"
           bold
           maxFontSizeMultiplier={1}
+          size={44}
           style={styles.code}>
           {code}
         </Text>
@@ -123,5 +124,5 @@ const styles = StyleSheet.create({
     borderRadius: theme.radius.large,
     backgroundColor: theme.colors.brandTint,
   },
-  code: {fontSize: 44, letterSpacing: theme.space(1.5)},
+  code: {letterSpacing: theme.space(1.5)},
 });

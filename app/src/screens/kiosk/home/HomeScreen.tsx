@@ -14,12 +14,11 @@ import {selectBrand} from 'store/kiosk/selectors';
 import {theme} from 'theme/theme';
 import {OfflineBanner} from '../components/OfflineBanner';
 import {useKioskNavigation} from '../navigators/routes';
-import {HostList} from '../search/HostList';
-import {HostSearchField} from '../search/HostSearchField';
 import {useBackButton} from '../useBackButton';
 import {useIsRoomy} from '../useIsRoomy';
 import {BrandGreeting} from './BrandGreeting';
 import {LanguageRow} from './LanguageRow';
+import {LobbyField, LobbyResults, LobbySearch} from './LobbySearch';
 import {Shortcuts} from './Shortcuts';
 
 /** The field stays mounted as the results take the greeting's place, so no key is lost. */
@@ -30,24 +29,20 @@ function Lobby(): ReactElement {
   const isWide = useIsWide();
   const isRoomy = useIsRoomy();
   const brand = useAppSelector(selectBrand);
-  const [query, setQuery] = useState<string | null>(null);
-  const searching = query !== null;
+  const [searching, setSearching] = useState(false);
 
   const pick = useCallback(
     ({id}: DirectoryEntry) => navigate('Confirm', {hostId: id}),
     [navigate],
   );
-  // A tap, not focus, opens the list: the Tab key must be able to pass the field.
-  const open = () => setQuery((typed) => typed ?? '');
-  const openOnTap = {onPress: open, onClick: open};
   const close = () => {
     Keyboard.dismiss();
-    setQuery(null);
+    setSearching(false);
   };
   useBackButton(close);
 
   return (
-    <>
+    <LobbySearch isOpen={searching}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={searching && styles.fitted}
@@ -69,11 +64,8 @@ function Lobby(): ReactElement {
               />
             )}
             <View style={styles.fill}>
-              <HostSearchField
-                {...openOnTap}
-                value={query}
-                onChange={setQuery}
-                onSubmitEditing={open}
+              <LobbyField
+                onOpen={() => setSearching(true)}
                 style={isWide && styles.largeField}
               />
             </View>
@@ -84,8 +76,7 @@ function Lobby(): ReactElement {
       </ScrollView>
       {searching ? (
         <View style={StyleSheet.flatten([column, styles.results])}>
-          <HostList
-            query={query}
+          <LobbyResults
             onPick={pick}
             onContactReception={() => navigate('Confirm', {hostId: null})}
           />
@@ -100,7 +91,7 @@ function Lobby(): ReactElement {
           />
         </View>
       )}
-    </>
+    </LobbySearch>
   );
 }
 

@@ -2,19 +2,17 @@ import type {DirectoryEntry} from '@reception/core/api/directory';
 import {readQuery} from '@reception/core/directory/query';
 import {Announcement} from 'components/Announcement';
 import {Card} from 'components/Card';
-import {type ReactElement, useCallback, useMemo, useState} from 'react';
+import {leastRowHeight} from 'components/ListRow';
+import {useScale} from 'components/scale';
+import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {HostRow} from './HostRow';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Typed} from './MarkedText';
 import {NoHosts} from './NoHosts';
+import {ScrollingHosts} from './ScrollingHosts';
 import {useHostSearch} from 'store/directory/hooks';
 
-const USUAL_ROW_HEIGHT = 100;
 const AT_TOP = {limit: 50, hasScrolled: false};
-
-// A keystroke then refills the rows on screen, which is quicker than making new ones.
-const byPlace = (_: DirectoryEntry, index: number): string => String(index);
 
 export interface HostListProps {
   query: string;
@@ -29,7 +27,8 @@ export function HostList({
   onContactReception,
 }: HostListProps): ReactElement {
   const {t} = useTranslation();
-  const {height} = useWindowDimensions();
+  const [height, setHeight] = useState(useWindowDimensions().height);
+  const rowHeight = leastRowHeight(useScale());
   const [view, setView] = useState({...AT_TOP, query, listKey: 0});
   const {limit, hasScrolled, listKey} = view;
   if (view.query !== query && hasScrolled) {
@@ -39,13 +38,13 @@ export function HostList({
   const matches = useHostSearch(query, limit);
   const readings = useMemo(() => readQuery(query), [query]);
 
-  const renderItem = useCallback(
-    ({item}: {item: DirectoryEntry}) => <HostRow host={item} onPick={onPick} />,
-    [onPick],
-  );
-
   return (
-    <View style={styles.space}>
+    <View
+      style={styles.space}
+      // A screen that lies under another has no height.
+      onLayout={({nativeEvent: {layout}}) =>
+        setHeight(layout.height || height)
+      }>
       <Announcement
         text={
           matches &&
@@ -57,25 +56,17 @@ export function HostList({
       <Card flush style={styles.card}>
         {matches?.people.length ? (
           <Typed value={readings}>
-            <FlatList
+            <ScrollingHosts
               key={listKey}
-              aria-label={t('search.results')}
-              role="group"
-              data={matches.people}
-              keyExtractor={byPlace}
-              renderItem={renderItem}
-              initialNumToRender={Math.ceil(height / USUAL_ROW_HEIGHT)}
-              // Rows out of sight slow typing down, and are needed only for scrolling.
-              windowSize={hasScrolled ? 5 : 1.5}
-              onScroll={() =>
-                hasScrolled || setView({...view, query, hasScrolled: true})
-              }
+              people={matches.people}
+              screenful={Math.ceil(height / rowHeight)}
+              rowHeight={rowHeight}
+              hasScrolled={hasScrolled}
+              onScroll={() => setView({...view, query, hasScrolled: true})}
               onEndReached={() =>
-                matches.more &&
-                setView({query, listKey, hasScrolled: true, limit: limit * 2})
+                matches.more && setView({...view, limit: limit * 2})
               }
-              onEndReachedThreshold={2}
-              keyboardShouldPersistTaps="handled"
+              onPick={onPick}
             />
           </Typed>
         ) : (

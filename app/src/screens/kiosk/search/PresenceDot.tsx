@@ -1,9 +1,14 @@
-import type {ReactElement} from 'react';
+import {scaledStyles} from 'components/scale';
+import {runningLineHeight} from 'components/Text';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {theme} from 'theme/theme';
 
-export function PresenceDot(): ReactElement {
+const SIDE = theme.space(3.5);
+
+/** Sits level with the first line of a name. */
+export const PresenceDot = memo(function Dot(): ReactElement {
   const {t} = useTranslation();
   return (
     <View
@@ -11,16 +16,17 @@ export function PresenceDot(): ReactElement {
       accessible
       role="img"
       aria-label={t('common.in')}
-      style={styles.dot}
+      style={useStyles().dot}
     />
   );
-}
+});
 
-const styles = StyleSheet.create({
+const useStyles = scaledStyles(({font}) => ({
   dot: {
-    width: theme.space(3.5),
-    height: theme.space(3.5),
+    width: SIDE,
+    height: SIDE,
+    marginTop: (runningLineHeight(font.body) - SIDE) / 2,
     borderRadius: theme.radius.round,
     backgroundColor: theme.colors.action,
   },
-});
+}));

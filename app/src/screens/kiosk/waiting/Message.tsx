@@ -23,7 +23,7 @@ function Reply({text}: {text: string}): ReactElement {
         testID="reply-text"
         center
         variant={isRoomy || isShort ? 'display' : 'title'}
-        style={isRoomy && isShort && styles.largest}>
+        size={isRoomy && isShort ? 64 : undefined}>
         {text}
       </Text>
     </View>
@@ -96,5 +96,4 @@ const styles = StyleSheet.create({
     backgroundColor: theme.colors.actionTint,
   },
   roomy: {padding: theme.space(8)},
-  largest: {fontSize: 64},
 });

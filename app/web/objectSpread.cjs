@@ -1,0 +1,2 @@
+// Stands in for the Babel helper that react-native-web calls for every element, which is several times slower.
+module.exports = Object.assign;
