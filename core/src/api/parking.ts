@@ -56,6 +56,13 @@ const staffTicket = ticket.extend({
 });
 export type StaffTicket = z.infer<typeof staffTicket>;
 
+const extension = z.object({
+  hours: z.int().min(1).max(MAX_EXTENSION_HOURS),
+  /** The ticket's as the caller saw it. With it, the same request twice extends once. */
+  version: z.int().min(0).optional(),
+});
+export type Extension = z.infer<typeof extension>;
+
 export const newAttendantLink = z.object({name: line(1, 60)});
 
 const attendantLink = newAttendantLink.extend({id, createdAt: dateTime});
@@ -99,7 +106,7 @@ export const parkingApi = {
     summary: 'Add hours; a ticket that ran out or was voided is valid again',
     callers: 'reception',
     params: byId,
-    body: z.object({hours: z.int().min(1).max(MAX_EXTENSION_HOURS)}),
+    body: extension,
     response: staffTicket,
   },
   void: {

@@ -1,3 +1,4 @@
+import type {Extension} from '@reception/core/api/parking';
 import {extendedUntil} from '@reception/core/parking/tickets';
 import type {Db, Tx} from '../database/database';
 import type {TicketChangeRow, TicketRow} from '../database/parkingTables';
@@ -62,15 +63,33 @@ async function renumber(db: Db, id: string, now: number): Promise<void> {
   );
 }
 
+/** Whether the latest change is this very extension, whose answer did not reach the caller. */
+async function isRepeat(
+  db: Db,
+  {id, version}: TicketRow,
+  staffId: string,
+  {hours, version: seen = version}: Extension,
+): Promise<boolean> {
+  const made = await db
+    .selectFrom('parkingChange')
+    .select('version')
+    .where((eb) => eb.and({ticketId: id, version, staffId, hours}))
+    .where('version', '>', seen)
+    .executeTakeFirst();
+  return made !== undefined;
+}
+
 export async function extendTicket(
   tx: Tx,
   change: Change,
-  hours: number,
+  extension: Extension,
 ): Promise<TicketRow> {
-  const {id, heldNumber, validUntil, version} = await lockTicket(
-    tx.db,
-    change.ticketId,
-  );
+  const ticket = await lockTicket(tx.db, change.ticketId);
+  if (await isRepeat(tx.db, ticket, change.staffId, extension)) {
+    return ticket;
+  }
+  const {id, heldNumber, validUntil, version} = ticket;
+  const {hours} = extension;
   if (heldNumber === null) {
     await renumber(tx.db, id, change.madeAt);
   }

@@ -67,7 +67,7 @@ export function parkingRoutes(app: FastifyInstance, services: Services): void {
     const change = await changeBy(caller, params.id);
     return toStaffTicket(
       services,
-      await write((tx) => extendTicket(tx, change, body.hours)),
+      await write((tx) => extendTicket(tx, change, body)),
     );
   });
   route(app, parkingApi.void, async ({caller, params}) => {

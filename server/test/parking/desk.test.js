@@ -81,6 +81,21 @@ test('extending and voiding keep who did it, and an extension makes a ticket val
   expect((await rita.call('POST', '/parking/unknown/void')).status).toBe(404);
 });
 
+test('an extension that is sent again, since its answer was lost, counts once', async () => {
+  const park = await openCarPark();
+  const rita = await park.addUser({role: 'receptionist'});
+  const path = `/parking/${(await park.issue('ABC123')).id}/extend`;
+  const extend = async (who, hours, version) =>
+    (await who.post(path, {hours, version})).changes.length;
+
+  expect(await Promise.all(times(3, () => extend(rita, 2, 0)))).toEqual([
+    1, 1, 1,
+  ]);
+  expect(await extend(rita, 2, 1)).toBe(2);
+  expect(await extend(rita, 4, 1)).toBe(3);
+  expect(await extend(park.admin, 4, 1)).toBe(4);
+});
+
 test('ten extensions at once all count', async () => {
   const park = await openCarPark();
   const path = `/parking/${(await park.issue('ABC123')).id}`;

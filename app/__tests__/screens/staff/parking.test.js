@@ -66,6 +66,22 @@ test('a failed extension is told and changes nothing', async () => {
   expect(screen.queryByText('Ticket extended')).toBeNull();
 });
 
+test('trying an extension again names the same version, though the ticket has changed', async () => {
+  const {server, emit} = await openParking();
+  server.on(parkingApi.extend, NO_ANSWER);
+  await openFirst();
+  await press('Extend');
+  fireEvent.press(screen.getByTestId('confirm-extension'));
+  await pass();
+  await emit('parking.changed', ticket({version: 1}));
+  fireEvent.press(screen.getByTestId('confirm-extension'));
+  await pass();
+  expect(server.calls(parkingApi.extend).map(({body}) => body)).toEqual([
+    {hours: 2, version: 0},
+    {hours: 2, version: 0},
+  ]);
+});
+
 test('nothing is voided without the confirmation', async () => {
   const {server} = await openParking();
   server.on(parkingApi.void, ticket({state: 'void', version: 1}));

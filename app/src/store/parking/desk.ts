@@ -1,4 +1,8 @@
-import {parkingApi, type StaffTicket} from '@reception/core/api/parking';
+import {
+  parkingApi,
+  type Extension,
+  type StaffTicket,
+} from '@reception/core/api/parking';
 import {staffEvents} from 'store/connection/events';
 import {callApi} from 'store/effects';
 import {createLiveList} from 'store/liveList';
@@ -41,7 +45,7 @@ export function selectTicket(
 }
 
 export const extendTicket = createRequest<
-  {id: string; hours: number},
+  Extension & {id: string},
   StaffTicket
 >('parking/extend');
 export const voidTicket = createRequest<string, StaffTicket>('parking/void');
@@ -58,10 +62,8 @@ export function* deskSaga(): SagaGenerator<void> {
   yield* takeEvery(staffEvents.parkingChanged.match, ({payload}) =>
     keep(payload),
   );
-  yield* serve(extendTicket, function* ({id, hours}) {
-    return yield* keep(
-      yield* callApi(parkingApi.extend, {params: {id}, body: {hours}}),
-    );
+  yield* serve(extendTicket, function* ({id, ...body}) {
+    return yield* keep(yield* callApi(parkingApi.extend, {params: {id}, body}));
   });
   yield* serve(voidTicket, function* (id) {
     return yield* keep(yield* callApi(parkingApi.void, {params: {id}}));

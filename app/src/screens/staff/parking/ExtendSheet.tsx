@@ -30,12 +30,14 @@ export function ExtendSheet({
   const {t} = useTranslation();
   const officeTime = useOfficeTime();
   const [hours, setHours] = useState(2);
+  // As it was when the sheet opened, so that trying again after a lost answer adds nothing.
+  const [version] = useState(ticket.version);
   const [failure, setFailure] = useState<ApiErrorCode>();
   const [extend, extending] = useRequest(extendTicket);
   const until = extendedUntil(Date.parse(ticket.validUntil), hours, now);
 
   async function confirm() {
-    const outcome = await extend({id: ticket.id, hours});
+    const outcome = await extend({id: ticket.id, hours, version});
     if (outcome.ok) {
       onExtended();
     } else {
