@@ -16,8 +16,8 @@ export const GAVE_UP = {
 
 declare module '../database/bus' {
   interface Events {
-    /** A gateway gave up on a test notice, which has no row. */
-    'test.failed': {deliveryId: string};
+    /** Also of a test notice, which has no row. */
+    'gateway.gaveUp': {deliveryId: string};
   }
 }
 
@@ -54,9 +54,8 @@ export function failedUrlRoute(app: FastifyInstance, services: Services): void {
           .executeTakeFirst();
         if (delivery) {
           await settleDelivery(services, tx, delivery, GAVE_UP);
-        } else {
-          tx.publish('test.failed', {deliveryId: id});
         }
+        tx.publish('gateway.gaveUp', {deliveryId: id});
       });
       return {};
     },

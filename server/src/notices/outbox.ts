@@ -32,6 +32,9 @@ export class Outbox {
     bus.on('deliveries.claimed', (claims) =>
       claims.forEach((claim) => this.start(claim)),
     );
+    bus.on('gateway.gaveUp', ({deliveryId}) =>
+      this.jobs.get(deliveryId)?.interrupt.abort(),
+    );
     bus.on('visit.changed', ({id, state}) => {
       if (!canBeAnswered(state)) {
         this.jobs.forEach((job) => job.visitId === id && job.interrupt.abort());

@@ -36,7 +36,7 @@ export function testNoticeRoute(
     };
     const givenUp = new Set<string>();
     const stopListening = database.bus.on(
-      'test.failed',
+      'gateway.gaveUp',
       ({deliveryId}) => void givenUp.add(deliveryId),
     );
 

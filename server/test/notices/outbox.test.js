@@ -190,6 +190,17 @@ test('a failure reported before the gateway accepts is not undone', async () => 
   expect(outcomes(await read(visit))).toEqual(['sms failed undelivered']);
 });
 
+test('a failure reported during an attempt ends it, so that no retry follows', async () => {
+  const sms = hanging();
+  const {office, kiosk, host, read} = await startScene({standIns: {sms}});
+  const visit = await kiosk.visit(host);
+  await expect.poll(() => sms.attempts).toHaveLength(1);
+  const [{failedUrl, signal}] = sms.attempts;
+  await office.anyone.get(failedUrl);
+  expect(signal.aborted).toBe(true);
+  expect(outcomes(await read(visit))).toEqual(['sms failed undelivered']);
+});
+
 test.each([
   ['answered', ({host}, visit) => replyAs(host, visit)],
   ['cancelled', ({cancel}, visit) => cancel(visit)],

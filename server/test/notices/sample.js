@@ -77,9 +77,9 @@ export function senders(env, {clock, log} = {}) {
 /** A sender that never finishes until it is aborted. */
 export function hanging() {
   const attempts = [];
-  const send = (_channel, _staff, _visit, link, {signal}) =>
+  const send = (_channel, _staff, _visit, link, {signal, failedUrl}) =>
     new Promise((finish) => {
-      attempts.push({link, signal});
+      attempts.push({link, signal, failedUrl});
       signal.addEventListener('abort', () =>
         finish(failed('no_answer', 'Cut')),
       );
