@@ -53,4 +53,7 @@ test('the OpenAPI document lists the routes with their schemas', async () => {
       'language',
     ]),
   );
+  expect(paths['/staff/import'].post.requestBody.content).toEqual({
+    'application/octet-stream': {schema: {type: 'string', format: 'binary'}},
+  });
 });

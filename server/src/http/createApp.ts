@@ -17,6 +17,10 @@ import type {Services} from '../services';
 import {refuseConnection, sendFailure} from './errors';
 import {guardRoutes, OPEN_TO_ANYONE} from './guard';
 
+const FILE_BODY = {
+  consumes: ['application/octet-stream'],
+  body: {type: 'string', format: 'binary'},
+};
 export const MAX_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
 /** For a client that stops reading. Longer than the slowest answer, a test call. */
@@ -71,6 +75,14 @@ function secureHeaders(app: FastifyInstance, {sentryDsn}: Settings): void {
   );
 }
 
+/** Only an upload has a limit of its own, and no zod schema can describe its body. */
+const describeRoute: typeof jsonSchemaTransform = (input) => {
+  const described = jsonSchemaTransform(input);
+  return input.route.bodyLimit
+    ? {...described, schema: {...described.schema, ...FILE_BODY}}
+    : described;
+};
+
 /** Fastify with all that every route shares: limits, headers, rights, errors and OpenAPI. */
 export async function createApp(services: Services): Promise<FastifyInstance> {
   const app = Fastify({
@@ -101,7 +113,7 @@ export async function createApp(services: Services): Promise<FastifyInstance> {
       info: {title: 'Office Reception', version: VERSION},
       components: {securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}}},
     },
-    transform: jsonSchemaTransform,
+    transform: describeRoute,
   });
   guardRoutes(app, services);
   app.get('/openapi.json', OPEN_TO_ANYONE, async () => app.swagger());
