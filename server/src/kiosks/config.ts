@@ -1,6 +1,5 @@
 import type {KioskConfig} from '@reception/core/api/kiosks';
 import {setImmediate} from 'node:timers/promises';
-import chunk from 'lodash/chunk';
 import keyBy from 'lodash/keyBy';
 import omit from 'lodash/omit';
 import pLimit from 'p-limit';
@@ -66,15 +65,18 @@ export function feedConfig(services: Services): void {
     return rows;
   }
 
+  // A kiosk that still waits for one change gets the next in the same event.
+  const due = new Set<string>();
   bus.on('organisation.changed', async ({subCompanyId}) => {
-    const clients = kiosks.where(
-      ({subCompanyIds}) =>
-        !subCompanyId || subCompanyIds.includes(subCompanyId),
-    );
-    for (const ids of chunk(
-      clients.map(({caller}) => caller.id),
-      KIOSKS_PER_TURN,
-    )) {
+    kiosks
+      .where(
+        ({subCompanyIds}) =>
+          !subCompanyId || subCompanyIds.includes(subCompanyId),
+      )
+      .forEach(({caller}) => due.add(caller.id));
+    while (due.size > 0) {
+      const ids = [...due].slice(0, KIOSKS_PER_TURN);
+      ids.forEach((id) => due.delete(id));
       await inTurn(sendConfigs, ids);
       await setImmediate();
     }

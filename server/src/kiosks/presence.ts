@@ -1,6 +1,5 @@
 import {setTimeout as delay} from 'node:timers/promises';
 import {SECOND_MS} from '@reception/core/time/durations';
-import chunk from 'lodash/chunk';
 import {toFlag} from '../database/columns';
 import type {KioskRow} from '../database/tables';
 import {repeat, type Stop} from '../lib/repeat';
@@ -29,7 +28,7 @@ export function trackPresence(services: Services): Stop {
       while (changed.size > 0) {
         await delay(GATHER_MS);
         await database.write(async ({db}) => {
-          const [ids = []] = chunk([...changed], KIOSKS_PER_WRITE);
+          const ids = [...changed].slice(0, KIOSKS_PER_WRITE);
           ids.forEach((id) => changed.delete(id));
           for (const online of [true, false]) {
             const group = ids.filter((id) => hub.kiosks.has(id) === online);

@@ -1,8 +1,10 @@
 import {setImmediate as letOthersRun} from 'node:timers/promises';
 import type {Searchable} from '@reception/core/directory/entry';
 import {StaffIndex} from '@reception/core/directory/staffIndex';
+import partition from 'lodash/partition';
 import type {Db} from '../database/database';
 import {readServerState} from '../database/serverState';
+import {readChanges} from './directory';
 
 /** Few enough that the first search of a large office holds up no reply. */
 const CHANGES_PER_STEP = 250;
@@ -34,32 +36,19 @@ export class RecordIndex {
 
   /** Whether there may be more. */
   private async step(): Promise<boolean> {
-    const rows = await this.db
-      .selectFrom('directoryEntry')
-      .leftJoin('staff', 'staff.id', 'staffId')
-      .leftJoin('department', 'department.id', 'departmentId')
-      .select([
-        'staffId as id',
-        'revision',
-        'staff.subCompanyId',
-        'firstName',
-        'lastName',
-        'department.name as department',
-      ])
-      .where('revision', '>', this.revision)
-      .orderBy('revision')
-      .limit(CHANGES_PER_STEP)
-      .execute();
-    this.index.remove(
-      rows.filter(({firstName}) => firstName === null).map(({id}) => id),
-    );
+    const rows = await readChanges(this.db, this.revision, CHANGES_PER_STEP);
+    const [left, staying] = partition(rows, (row) => row.firstName === null);
+    this.index.remove(left.map(({id}) => id));
     this.index.put(
-      rows.flatMap(({id, subCompanyId, firstName, lastName, department}) =>
-        firstName === null || lastName === null
-          ? []
-          : // Staff are hidden from visitors, not from reception.
-            {id, subCompanyId, firstName, lastName, department, hidden: false},
-      ),
+      staying.map(({id, subCompanyId, firstName, lastName, department}) => ({
+        id,
+        subCompanyId,
+        firstName,
+        lastName,
+        department,
+        // Staff are hidden from visitors, not from reception.
+        hidden: false,
+      })),
     );
     this.revision = rows.at(-1)?.revision ?? this.revision;
     return rows.length === CHANGES_PER_STEP;

@@ -80,7 +80,7 @@ export async function readRecord(
 export async function listRecords(
   services: Services,
   coverage: 'all' | string[],
-  query: {q?: string; after?: string},
+  after: string | undefined,
 ): Promise<Page<Staff>> {
   if (coverage.length === 0) {
     return {items: [], next: null};
@@ -90,7 +90,7 @@ export async function listRecords(
     coverage === 'all'
       ? everyone
       : everyone.where('subCompanyId', 'in', coverage);
-  return mapPage(await pageByName(rows, 'staff', query), (row) =>
+  return mapPage(await pageByName(rows, 'staff', {after}), (row) =>
     toRecord(services, row),
   );
 }

@@ -39,7 +39,7 @@ export function staffRoutes(app: FastifyInstance, services: Services): void {
   route(app, staffApi.list, ({caller, query: {q, after}}) =>
     q
       ? search(coverageOf(caller), q, after)
-      : listRecords(services, coverageOf(caller), {after}),
+      : listRecords(services, coverageOf(caller), after),
   );
   route(app, staffApi.get, ({caller, params}) => readAs(caller, params.id));
   route(app, staffApi.create, async ({body}) => {
