@@ -1,4 +1,3 @@
-import {failedUrl} from '../../src/notices/failedUrl';
 import {
   ADMIN_EMAIL,
   PASSWORD,
@@ -44,7 +43,7 @@ async function unreachableVisit(scene) {
 
 const replyLink = async (scene) => (await visit(scene)).link;
 const attendantPage = async (scene) => (await attendantLink(scene)).link;
-const failureLink = (scene) => failedUrl(scene.services, 'a-delivery');
+const failureLink = (scene) => scene.failureLink();
 
 const PERSON = (scene) => ({
   subCompanyId: scene.subCompany.id,

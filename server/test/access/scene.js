@@ -3,6 +3,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {SECOND_MS} from '@reception/core/time/durations';
 import {expect, onTestFinished} from 'vitest';
+import {failedUrl} from '../../src/notices/failedUrl';
 import {createClient} from '../support/client.js';
 import {startOffice} from '../support/office.js';
 import {startSmtp} from '../support/smtp.js';
@@ -90,13 +91,7 @@ export async function startScene() {
         plate: `XQZ-${(made += 1)}`,
         hostId: callers.host.id,
       }),
-    async signInAgain(user) {
-      const {accessToken, refreshToken} = await office.anyone.post(
-        '/auth/login',
-        {email: user.email, password: user.password},
-      );
-      Object.assign(user, {token: accessToken, refreshToken});
-    },
+    failureLink: () => failedUrl(office.services, 'a-delivery'),
     async pairAgain(kiosk) {
       const {pairingCode} = await admin.post(
         `/kiosks/${kiosk.id}/pairing-code`,

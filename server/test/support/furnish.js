@@ -61,6 +61,14 @@ export async function furnish(url, organisation) {
     });
   }
 
+  async function signInAgain(user) {
+    const {accessToken, refreshToken} = await anyone.post('/auth/login', {
+      email: user.email,
+      password: user.password,
+    });
+    Object.assign(user, {token: accessToken, refreshToken});
+  }
+
   const addUnpairedKiosk = (fields) =>
     admin.post('/kiosks', {
       name: 'Lobby',
@@ -87,6 +95,7 @@ export async function furnish(url, organisation) {
     subCompany,
     addStaff,
     addUser,
+    signInAgain,
     addUnpairedKiosk,
     addKiosk,
   };
