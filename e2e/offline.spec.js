@@ -29,6 +29,7 @@ test('check 10: with the network off, also after a restart, search works and Sen
     await kiosk.getByTestId('visitor-name').fill('Vera Visitor');
     await expect(banner).toContainText(BANNER);
     await expect(send).toBeDisabled();
+    await expect(kiosk.getByText('cannot send a notice')).toBeVisible();
   }
   await untilKept(kiosk, anna);
 

@@ -1,15 +1,17 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Pressable, View} from 'react-native';
+import {Pressable, useWindowDimensions, View} from 'react-native';
 import type {Scale} from 'theme/scales';
 import {fills} from 'theme/sheets';
 import {theme} from 'theme/theme';
 import {Avatar, type AvatarProps} from './Avatar';
 import {Chip, type ChipProps} from './Chip';
 import {Icon} from './Icon';
-import {scaledStyles} from './scale';
+import {scaledStyles, useIsKiosk} from './scale';
 import {Text} from './Text';
 
 const INSET = theme.space(3);
+/** On a narrower page, a chip goes under the name. */
+const ROOM_FOR_CHIP = 640;
 
 /** Of a row with an avatar. */
 export const leastRowHeight = ({avatar}: Scale): number => avatar + 2 * INSET;
@@ -37,6 +39,11 @@ export interface ListRowProps {
   testID?: string;
 }
 
+function useHasRoomAside(): boolean {
+  const drawer = useIsKiosk() ? 0 : theme.drawerWidth;
+  return useWindowDimensions().width - drawer >= ROOM_FOR_CHIP;
+}
+
 export function ListRow({
   title,
   titleContent,
@@ -51,32 +58,35 @@ export function ListRow({
   testID,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
-  const mainStyle = [styles.main, trailing ? styles.beside : styles.ruled];
+  const mainStyle = [styles.main, trailing ? styles.fill : styles.ruled];
+  const hasRoomAside = useHasRoomAside();
+  const badge = chip && 'label' in chip ? <Chip {...chip} /> : chip;
   const content = (
     <>
       {avatar && <Avatar {...avatar} />}
-      <View style={styles.lines}>
-        <View style={styles.words}>
-          <View style={styles.title}>
-            {beforeTitle}
-            <Text bold style={styles.shrinking}>
-              {titleContent ?? title}
-            </Text>
-          </View>
-          {detail ? (
-            <Text variant="detail" color="muted">
-              {detail}
-            </Text>
-          ) : null}
-          {accent ? (
-            <Text variant="detail" color="brandDeep">
-              {accent}
-            </Text>
-          ) : null}
+      <View style={styles.fill}>
+        <View style={styles.title}>
+          {beforeTitle}
+          <Text bold style={styles.shrinking}>
+            {titleContent ?? title}
+          </Text>
         </View>
-        {chip && 'label' in chip ? <Chip {...chip} /> : chip}
-        {children ? <View style={styles.below}>{children}</View> : null}
+        {detail ? (
+          <Text variant="detail" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+        {badge && !hasRoomAside ? (
+          <View style={styles.under}>{badge}</View>
+        ) : null}
+        {accent ? (
+          <Text variant="detail" color="brandDeep">
+            {accent}
+          </Text>
+        ) : null}
+        {children ? <View style={styles.more}>{children}</View> : null}
       </View>
+      {badge && hasRoomAside ? <View style={styles.aside}>{badge}</View> : null}
       {onPress && !trailing && <Icon name="chevron-right" color="outline" />}
     </>
   );
@@ -124,19 +134,11 @@ const useStyles = scaledStyles(({padding, gap, target}) => ({
     paddingHorizontal: padding,
     paddingVertical: INSET,
   },
-  beside: {flex: 1},
-  // The chip goes under words that need its room.
-  lines: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: theme.space(3),
-    rowGap: theme.space(1),
-  },
-  words: {flexGrow: 1, flexShrink: 1},
+  fill: {flex: 1},
+  aside: {maxWidth: '40%'},
+  under: {alignItems: 'flex-start', marginVertical: theme.space(1)},
   title: {flexDirection: 'row', gap: theme.space(2)},
   shrinking: {flexShrink: 1},
-  below: {width: '100%', gap: theme.space(1.5)},
+  more: {marginTop: theme.space(1.5), gap: theme.space(1.5)},
   trailing: {paddingRight: theme.space(2)},
 }));

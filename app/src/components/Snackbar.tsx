@@ -12,12 +12,15 @@ const FAILURE_MS = 8000;
 interface Props {
   message: string | null;
   tone?: Tone;
+  /** The width of what lies beside the page. */
+  inset: number;
   onDismiss: () => void;
 }
 
 export function Snackbar({
   message,
   tone,
+  inset,
   onDismiss,
 }: Props): ReactElement | null {
   const failed = tone === 'danger';
@@ -30,7 +33,7 @@ export function Snackbar({
       pointerEvents="none"
       duration={failed ? FAILURE_MS : MESSAGE_MS}
       onDismiss={onDismiss}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, {left: inset}]}
       style={[styles.bar, failed && styles.failed]}>
       <Stack row gap={3}>
         <Icon name={failed ? 'alert-circle-outline' : 'check'} color="white" />
@@ -45,7 +48,9 @@ export function Snackbar({
 const styles = StyleSheet.create({
   // Clear of the main button at a page's foot.
   wrapper: {
-    bottom: theme.space(20),
+    bottom: theme.space(24),
+    right: 0,
+    width: 'auto',
     alignItems: 'center',
     paddingHorizontal: theme.space(3),
   },

@@ -21,6 +21,7 @@ export const theme = {
   radius: {small: 4, large: 8, round: 999},
   /** From this width the drawer stays open and pages have wide margins. */
   wideFrom: 768,
+  drawerWidth: 280,
 } as const;
 
 export type Color = keyof typeof theme.colors;

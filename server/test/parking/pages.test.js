@@ -24,7 +24,7 @@ test('the check page tells valid, run out and void as of now, and names nobody',
   expect(headers.get('cache-control')).toBe('no-store');
 
   await park.advance(8 * HOUR_MS);
-  expect(verdictOf(await park.anyone.get(checkUrl))).toBe('Run out');
+  expect(verdictOf(await park.anyone.get(checkUrl))).toBe('Expired');
   await park.admin.post(`/parking/${id}/void`);
   const voided = await park.anyone.get(checkUrl);
   expect(verdictOf(voided)).toBe('Void');

@@ -74,7 +74,7 @@ test('a ticket for another day shows its date, and one without an address has no
 
 test.each([
   ['valid', 'This car already has a ticket today', 'Tell Anna Berg I’m here'],
-  ['expired', 'This car’s ticket has run out', 'Contact reception'],
+  ['expired', 'This car’s ticket has expired', 'Contact reception'],
   ['void', 'This car’s ticket was voided', 'Contact reception'],
 ])('a repeat that is %s says so', async (state, headline, offer) => {
   await fillIn(() =>

@@ -43,7 +43,7 @@ test('a ticket runs out on screen with no event', async () => {
   ]);
   expect(rows()[0]).toHaveTextContent(/Former employee.*Valid/);
   await pass(30_000);
-  expect(rows()[0]).toHaveTextContent(/Run out/);
+  expect(rows()[0]).toHaveTextContent(/Expired/);
 });
 
 test('a search keeps out new tickets that it does not match', async () => {

@@ -10,7 +10,7 @@ import type {Translate} from '../../lib/translate';
 import type {Services} from '../../services';
 import {ATTENDANT_PATH, isAttendantToken} from '../attendantLinks';
 import {validTicketsLike} from '../lookUp';
-import {asOf, PARKING_STYLE, slip, timeFact} from './parts';
+import {asOf, PARKING_STYLE, slip, timeFact, numberPlate} from './parts';
 import {readerOf, type PageReader} from './reader';
 
 type Content = Pick<Page, 'body' | 'status'>;
@@ -44,7 +44,7 @@ async function verdict(
   reader: PageReader,
 ): Promise<Html> {
   const {t, now} = reader;
-  const facts = (ticket: TicketRow) => html`<p class="plate">${ticket.plate}</p>
+  const facts = (ticket: TicketRow) => html`${numberPlate(ticket.plate)}
       <dl>${timeFact(t('parking.validUntil'), ticket.validUntil, reader)}</dl>`;
   const tickets = uniqBy(await validTicketsLike(db, plate, now), 'carKey');
   const own = tickets.find((ticket) => ticket.carKey === carKey(plate));
@@ -58,7 +58,7 @@ async function verdict(
       <div>${t('parking.page.similar')}</div>
       ${tickets.map((ticket) => html`<div>${facts(ticket)}</div>`)}
     </section>`;
-  return html`${slip('void', t('parking.page.noTicket'), html`<p class="plate">${plate}</p>`)} ${similar}`;
+  return html`${slip('void', t('parking.page.noTicket'), numberPlate(plate))} ${similar}`;
 }
 
 async function answer(

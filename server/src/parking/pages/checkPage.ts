@@ -5,7 +5,7 @@ import {OPEN_TO_ANYONE} from '../../http/guard';
 import {html, sendPage, type Html} from '../../http/html';
 import type {Services} from '../../services';
 import {CHECK_PATH, stateOf} from '../tickets';
-import {asOf, PARKING_STYLE, slip, timeFact} from './parts';
+import {asOf, PARKING_STYLE, slip, timeFact, numberPlate} from './parts';
 import {readerOf, type PageReader} from './reader';
 
 async function findByToken(
@@ -25,7 +25,7 @@ function ticketSlip(ticket: TicketRow, reader: PageReader): Html {
   const {t, now} = reader;
   const state = stateOf(ticket, now);
   const until = t(state === 'valid' ? 'parking.validUntil' : 'parking.ranOut');
-  const facts = html`<p class="plate">${ticket.plate || t('parking.plateErased')}</p>
+  const facts = html`${numberPlate(ticket.plate || t('parking.plateErased'))}
     <dl>
       <div><dt>${t('parking.number')}</dt><dd>${ticket.number}</dd></div>
       ${state !== 'void' && timeFact(until, ticket.validUntil, reader)}

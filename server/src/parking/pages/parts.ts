@@ -13,6 +13,7 @@ export const PARKING_STYLE = `
 .verdict h1{font-size:36px}
 .valid{--tone:var(--action)}.expired{--tone:var(--warning)}.void{--tone:var(--danger)}
 .plate{display:block;margin:0;padding:8px;border:3px solid var(--text);border-left:20px solid var(--brand);border-radius:8px;font-size:clamp(24px,8.5vw,36px);font-weight:700;letter-spacing:.04em;text-align:center}
+.plate.long{font-size:min(6.5vw,36px)}
 input.plate{text-transform:uppercase;margin-bottom:12px}
 input[aria-invalid]{border-color:var(--danger)}
 dl{display:flex;flex-wrap:wrap;justify-content:space-around;gap:12px 24px;margin:20px 0 0}
@@ -44,6 +45,13 @@ export function slip(look: TicketState, verdict: string, content: Html): Html {
     </div>
     <div>${content}</div>
   </section>`;
+}
+
+/** From this length a plate is set smaller, to stay on one line of a phone. */
+const LONG_PLATE = 8;
+
+export function numberPlate(plate: string): Html {
+  return html`<p class="${plate.length < LONG_PLATE ? 'plate' : 'plate long'}">${plate}</p>`;
 }
 
 /** Always with its date, since the page may be printed. */

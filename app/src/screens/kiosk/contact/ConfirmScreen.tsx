@@ -4,6 +4,7 @@ import {
   MIN_GROUP_SIZE,
   visitorDetails,
 } from '@reception/core/api/visits';
+import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {useSchemaForm} from 'components/form/useSchemaForm';
@@ -14,7 +15,7 @@ import {TextField} from 'components/TextField';
 import {type ReactElement, useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {selectOnline} from 'store/connection/selectors';
+import {selectOffline, selectOnline} from 'store/connection/selectors';
 import {useHost} from 'store/directory/hooks';
 import {useAppSelector} from 'store/hooks';
 import {KioskPage} from '../components/KioskPage';
@@ -32,6 +33,7 @@ export function ConfirmScreen({
   const {hostId, group} = route.params;
   const person = useHost(hostId);
   const online = useAppSelector(selectOnline);
+  const offline = useAppSelector(selectOffline);
   const {send, pending, refusal, secondsToWait, stopWaiting} =
     useSendVisit(hostId);
   const form = useSchemaForm(group ? groupDetails : visitorDetails, {
@@ -76,7 +78,13 @@ export function ConfirmScreen({
       title={t('kiosk.confirm.title')}
       footer={
         <>
-          {problem && (
+          {offline && (
+            <Banner
+              icon="cloud-off-outline"
+              message={t('kiosk.confirm.offline')}
+            />
+          )}
+          {problem && !offline && (
             <SendProblem
               code={problem}
               onTurnToReception={

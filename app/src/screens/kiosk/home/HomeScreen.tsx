@@ -56,12 +56,14 @@ function Lobby(): ReactElement {
           )}
           <Stack row gap={2}>
             {searching && (
-              <IconButton
-                icon="arrow-left"
-                color="white"
-                label={t('common.back')}
-                onPress={close}
-              />
+              <View style={styles.back}>
+                <IconButton
+                  icon="arrow-left"
+                  color="white"
+                  label={t('common.back')}
+                  onPress={close}
+                />
+              </View>
             )}
             <View style={styles.fill}>
               <LobbyField
@@ -112,6 +114,7 @@ const styles = StyleSheet.create({
   page: {flexGrow: 1, gap: theme.space(4)},
   fitted: {flexGrow: 0, flexShrink: 0},
   middle: {flexGrow: 1, justifyContent: 'center'},
+  back: {borderRadius: theme.radius.round, backgroundColor: theme.colors.veil},
   largeField: {minHeight: 80, fontSize: 28},
   results: {flex: 1, paddingTop: 0},
   corner: {position: 'absolute', top: 0, right: 0, opacity: 0.7},

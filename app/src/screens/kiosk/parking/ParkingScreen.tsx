@@ -55,7 +55,7 @@ export function ParkingScreen({
 
   async function proceed() {
     setFinished(true);
-    if (!plate) {
+    if (!plate || offline) {
       return;
     }
     if (!host) {
@@ -99,6 +99,7 @@ export function ParkingScreen({
             <Button
               testID="choose-host"
               label={t('parking.kiosk.chooseHost')}
+              disabled={offline}
               onPress={proceed}
             />
           )}

@@ -33,7 +33,7 @@ export function TicketScreen({
   );
   const now = useNow(10 * SECOND_MS);
   const state = stateNow(ticket, now);
-  // On a phone the hints give way to the code, so that the whole ticket fits in one photograph.
+  // On a phone the hint gives way to the code, so that the whole ticket fits in one photograph.
   const hasRoom = useIsWide() || !ticket.checkUrl;
   const isValid = state === 'valid';
   const {icon, tone} = ticketLook(state, t);
@@ -59,7 +59,7 @@ export function TicketScreen({
       banner={<OfflineBanner />}
       footer={
         <>
-          {isValid && offer && hasRoom && (
+          {isValid && offer && (
             <Text variant="detail" color="muted" center>
               {t('parking.kiosk.notNotified')}
             </Text>

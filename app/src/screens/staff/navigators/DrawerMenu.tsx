@@ -95,22 +95,23 @@ export function DrawerMenu({groups, state, navigation}: Props): ReactElement {
             ))}
           </Fragment>
         ))}
+        <SignOutLink />
       </ScrollView>
-      <SignOutLink />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   menu: {flex: 1},
-  links: {padding: theme.space(2)},
+  links: {flexGrow: 1, padding: theme.space(2)},
   group: {
     paddingHorizontal: theme.space(3),
     paddingTop: theme.space(4),
     paddingBottom: theme.space(1),
   },
   foot: {
-    padding: theme.space(2),
+    marginTop: 'auto',
+    paddingTop: theme.space(2),
     borderTopWidth: 1,
     borderColor: theme.colors.line,
   },

@@ -89,7 +89,7 @@ export function StaffNavigator(): ReactElement {
 
 const styles = StyleSheet.create({
   drawer: {
-    width: theme.space(70),
+    width: theme.drawerWidth,
     borderTopRightRadius: 0,
     borderBottomRightRadius: 0,
   },

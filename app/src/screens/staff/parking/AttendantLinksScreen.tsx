@@ -67,7 +67,7 @@ export function AttendantLinksScreen(): ReactElement {
             })}
             trailing={
               <IconButton
-                icon="link-variant-off"
+                icon="trash-can-outline"
                 color="danger"
                 label={t('parking.links.revokeNamed', {name: link.name})}
                 onPress={() => setDoomed(link)}
