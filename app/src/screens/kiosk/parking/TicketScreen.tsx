@@ -33,7 +33,7 @@ export function TicketScreen({
   );
   const now = useNow(10 * SECOND_MS);
   const state = stateNow(ticket, now);
-  // On a phone the hint gives way to the code, so that the whole ticket fits in one photograph.
+  // On a phone the hints give way to the code, so that the whole ticket fits in one photograph.
   const hasRoom = useIsWide() || !ticket.checkUrl;
   const isValid = state === 'valid';
   const {icon, tone} = ticketLook(state, t);
@@ -53,17 +53,19 @@ export function TicketScreen({
         label: t('kiosk.contactReception'),
       };
 
+  const notNotified = isValid && offer && (
+    <Text variant="detail" color="muted" center>
+      {t('parking.kiosk.notNotified')}
+    </Text>
+  );
+
   return (
     <KioskFrame
       header={{title: t('parking.ticket')}}
       banner={<OfflineBanner />}
       footer={
         <>
-          {isValid && offer && (
-            <Text variant="detail" color="muted" center>
-              {t('parking.kiosk.notNotified')}
-            </Text>
-          )}
+          {hasRoom && notNotified}
           <Stack gap={3} style={styles.buttons}>
             {offer && (
               <Button
@@ -101,6 +103,7 @@ export function TicketScreen({
         </View>
       </Stack>
       <TicketCard ticket={ticket} state={state} now={now} />
+      {!hasRoom && notNotified}
     </KioskFrame>
   );
 }
