@@ -38,6 +38,7 @@ export function Avatar({
   return (
     <Disc size={side} color="brandTint">
       <Text
+        plain
         bold
         color="brandDeep"
         allowFontScaling={false}

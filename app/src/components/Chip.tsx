@@ -1,8 +1,8 @@
 import {memo, type ReactElement} from 'react';
-import {View} from 'react-native';
 import {fills} from 'theme/sheets';
 import {theme, TONES, type Tone} from 'theme/theme';
 import {Icon, type IconName} from './Icon';
+import {PlainView} from './plain';
 import {scaledStyles, useScale} from './scale';
 import {Text} from './Text';
 
@@ -23,12 +23,12 @@ export const Chip = memo(function Pill({
   const styles = useStyles();
   const {ink, tint} = TONES[tone];
   return (
-    <View testID={testID} style={[styles.chip, fills[tint]]}>
+    <PlainView testID={testID} style={[styles.chip, fills[tint]]}>
       {icon && <Icon name={icon} size={font.detail + 2} color={ink} />}
-      <Text variant="detail" color={ink} style={styles.label}>
+      <Text plain variant="detail" color={ink} style={styles.label}>
         {label}
       </Text>
-    </View>
+    </PlainView>
   );
 });
 

@@ -6,6 +6,7 @@ import {theme} from 'theme/theme';
 import {Avatar, type AvatarProps} from './Avatar';
 import {Chip, type ChipProps} from './Chip';
 import {Icon} from './Icon';
+import {PlainView} from './plain';
 import {scaledStyles, useIsKiosk} from './scale';
 import {Text} from './Text';
 
@@ -64,29 +65,33 @@ export function ListRow({
   const content = (
     <>
       {avatar && <Avatar {...avatar} />}
-      <View style={styles.fill}>
-        <View style={styles.title}>
+      <PlainView style={styles.fill}>
+        <PlainView style={styles.title}>
           {beforeTitle}
-          <Text bold style={styles.shrinking}>
+          <Text plain bold style={styles.shrinking}>
             {titleContent ?? title}
           </Text>
-        </View>
+        </PlainView>
         {detail ? (
-          <Text variant="detail" color="muted">
+          <Text plain variant="detail" color="muted">
             {detail}
           </Text>
         ) : null}
         {badge && !hasRoomAside ? (
-          <View style={styles.under}>{badge}</View>
+          <PlainView style={styles.under}>{badge}</PlainView>
         ) : null}
         {accent ? (
-          <Text variant="detail" color="brandDeep">
+          <Text plain variant="detail" color="brandDeep">
             {accent}
           </Text>
         ) : null}
-        {children ? <View style={styles.more}>{children}</View> : null}
-      </View>
-      {badge && hasRoomAside ? <View style={styles.aside}>{badge}</View> : null}
+        {children ? (
+          <PlainView style={styles.more}>{children}</PlainView>
+        ) : null}
+      </PlainView>
+      {badge && hasRoomAside ? (
+        <PlainView style={styles.aside}>{badge}</PlainView>
+      ) : null}
       {onPress && !trailing && <Icon name="chevron-right" color="outline" />}
     </>
   );

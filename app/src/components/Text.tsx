@@ -7,6 +7,7 @@ import {
 import type {TextVariant} from 'theme/scales';
 import {inks, sheetFor} from 'theme/sheets';
 import type {Color} from 'theme/theme';
+import {PlainText} from './plain';
 import {useScale} from './scale';
 
 interface TextProps extends NativeTextProps {
@@ -16,6 +17,8 @@ interface TextProps extends NativeTextProps {
   color?: Color;
   bold?: boolean;
   center?: boolean;
+  /** Quicker to draw in a list, but a browser heeds only its looks. */
+  plain?: boolean;
 }
 
 export const runningLineHeight = (fontSize: number): number =>
@@ -27,14 +30,16 @@ export function Text({
   color = 'text',
   bold,
   center,
+  plain,
   style,
   ...rest
 }: TextProps): ReactElement {
   const isRunningText = variant === 'body' || variant === 'detail';
   const {font} = useScale();
   const {running, headline} = sized(size ?? font[variant]);
+  const Words = plain ? PlainText : NativeText;
   return (
-    <NativeText
+    <Words
       {...rest}
       style={[
         isRunningText ? running : headline,

@@ -1,8 +1,10 @@
 import {loadMessages, type Messages} from '@reception/core/locales/catalogue';
 import en from '@reception/core/locales/en.json';
 import type {Language} from '@reception/core/text/languages';
-import {createInstance} from 'i18next';
-import {initReactI18next, useTranslation} from 'react-i18next';
+import {createInstance, type ParseKeys} from 'i18next';
+import memoize from 'lodash/memoize';
+import {useSyncExternalStore} from 'react';
+import {initReactI18next} from 'react-i18next';
 import {declareLanguage} from 'services/platform';
 
 declare module 'i18next' {
@@ -45,6 +47,20 @@ export async function changeLanguage(language: Language): Promise<void> {
   }
 }
 
+function watchLanguage(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
 export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
+  return useSyncExternalStore(watchLanguage, () => i18n.language as Language);
+}
+
+const labelsIn = memoize((lng: Language) =>
+  memoize((key: ParseKeys): string => i18n.t(key, {lng})),
+);
+
+/** Strings without values, for the rows that each keystroke draws: `useTranslation` is slow to mount. */
+export function useLabels(): (key: ParseKeys) => string {
+  return labelsIn(useLanguage());
 }

@@ -1,7 +1,8 @@
 import {markMatches} from '@reception/core/directory/marks';
 import type {Reading} from '@reception/core/directory/query';
+import {PlainSpan} from 'components/plain';
 import {createContext, type ReactNode, useContext} from 'react';
-import {StyleSheet, Text} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {theme} from 'theme/theme';
 
 /** What was typed. As a context, so that a row that stays redraws only its marks. */
@@ -11,9 +12,9 @@ export const Typed = createContext<Reading[]>([]);
 export function MarkedText({text}: {text: string}): ReactNode {
   return markMatches(text, useContext(Typed)).map((part, at) =>
     part.matched ? (
-      <Text key={at} style={styles.matched}>
+      <PlainSpan key={at} style={styles.matched}>
         {part.text}
-      </Text>
+      </PlainSpan>
     ) : (
       part.text
     ),

@@ -1,21 +1,21 @@
 import {scaledStyles} from 'components/scale';
 import {runningLineHeight} from 'components/Text';
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useLabels} from 'services/i18n';
 import {theme} from 'theme/theme';
 
 const SIDE = theme.space(3.5);
 
 /** Sits level with the first line of a name. */
 export const PresenceDot = memo(function Dot(): ReactElement {
-  const {t} = useTranslation();
+  const label = useLabels();
   return (
     <View
       testID="staff-in"
       accessible
       role="img"
-      aria-label={t('common.in')}
+      aria-label={label('common.in')}
       style={useStyles().dot}
     />
   );

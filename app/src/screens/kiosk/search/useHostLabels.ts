@@ -2,9 +2,8 @@ import type {DirectoryEntry} from '@reception/core/api/directory';
 import type {Status} from '@reception/core/api/staff';
 import {writtenTime} from '@reception/core/time/writtenTime';
 import type {ChipProps} from 'components/Chip';
-import {useTranslation} from 'react-i18next';
 import {serverNow} from 'services/clock';
-import {useLanguage} from 'services/i18n';
+import {i18n, useLabels, useLanguage} from 'services/i18n';
 import {useAppSelector} from 'store/hooks';
 import {selectKioskConfig} from 'store/kiosk/selectors';
 import type {Tone} from 'theme/theme';
@@ -33,7 +32,7 @@ export function useHostLabels({
   statusUntil,
   subCompanyId,
 }: DirectoryEntry): HostLabels {
-  const {t} = useTranslation();
+  const label = useLabels();
   const {subCompanies, organisation} = useAppSelector(selectKioskConfig);
   const language = useLanguage();
   const isHere = isIn && status === 'available';
@@ -42,12 +41,12 @@ export function useHostLabels({
       ? {
           label:
             (status === 'custom' && statusText) ||
-            t(isHere ? 'common.in' : `common.status.${status}`),
+            label(isHere ? 'common.in' : `common.status.${status}`),
           tone: isHere ? 'success' : STATUS_TONES[status],
         }
       : null,
     until: statusUntil
-      ? t('search.until', {
+      ? i18n.t('search.until', {
           time: writtenTime(statusUntil, {
             language,
             timezone: organisation.timezone,
