@@ -36,3 +36,22 @@ nav[aria-hidden='true'] {
   visibility: hidden;
   transition: visibility 0s 0.3s;
 }
+
+/* No more specific than a tag, so that a row's own styles win. */
+button:where([data-plain]) {
+  margin: 0;
+  border: 0 solid;
+  background: none;
+  cursor: pointer;
+  touch-action: manipulation;
+}
+
+@media (hover: hover) {
+  [data-plain]:hover {
+    background: rgb(0 0 0 / 4%);
+  }
+}
+
+[data-plain]:active {
+  background: rgb(0 0 0 / 12%);
+}

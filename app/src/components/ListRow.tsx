@@ -1,12 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Pressable, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import type {Scale} from 'theme/scales';
-import {fills} from 'theme/sheets';
 import {theme} from 'theme/theme';
 import {Avatar, type AvatarProps} from './Avatar';
 import {Chip, type ChipProps} from './Chip';
 import {Icon} from './Icon';
-import {PlainView} from './plain';
+import {PlainButton, PlainView} from './plain';
 import {scaledStyles, useIsKiosk} from './scale';
 import {Text} from './Text';
 
@@ -16,12 +15,6 @@ const ROOM_FOR_CHIP = 640;
 
 /** Of a row with an avatar. */
 export const leastRowHeight = ({avatar}: Scale): number => avatar + 2 * INSET;
-
-interface Pointing {
-  pressed: boolean;
-  /** Only in a browser. */
-  hovered?: boolean;
-}
 
 export interface ListRowProps {
   title: string;
@@ -96,18 +89,9 @@ export function ListRow({
     </>
   );
   const main = onPress ? (
-    // Shaded, not rippled: a ripple costs too much to draw for each row on each keystroke.
-    <Pressable
-      role="button"
-      testID={testID}
-      onPress={() => onPress()}
-      style={({pressed, hovered}: Pointing) => [
-        mainStyle,
-        hovered && fills.ground,
-        pressed && fills.line,
-      ]}>
+    <PlainButton testID={testID} onPress={onPress} style={mainStyle}>
       {content}
-    </Pressable>
+    </PlainButton>
   ) : (
     <View testID={testID} style={mainStyle}>
       {content}

@@ -1,8 +1,7 @@
 // react-native-web gives each view hooks and a paint layer of its own. Without them a screen of rows is drawn much sooner.
-import type {CSSProperties, ReactElement} from 'react';
-import {StyleSheet, type TextProps, type ViewProps} from 'react-native';
-
-type Words = Pick<TextProps, 'style' | 'children'>;
+import type {CSSProperties, PropsWithChildren, ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import type {BoxProps, PressProps, WordsProps} from './plainProps';
 
 // In a browser, StyleSheet is also the function that turns styles into classes.
 const resolve = StyleSheet as unknown as (
@@ -17,15 +16,33 @@ function styled(...styles: unknown[]) {
 export function PlainView({
   style,
   testID,
+  accessible: _,
   ...rest
-}: Pick<
-  ViewProps,
-  'style' | 'children' | 'testID' | 'aria-hidden'
->): ReactElement {
+}: BoxProps): ReactElement {
   return <div {...rest} {...styled(base.view, style)} data-testid={testID} />;
 }
 
-export function PlainText({style, children}: Words): ReactElement {
+/** `page.css` shades it under a pointer and when pressed. */
+export function PlainButton({
+  style,
+  testID,
+  onPress,
+  children,
+}: PressProps): ReactElement {
+  return (
+    <button
+      type="button"
+      role="button"
+      data-plain
+      data-testid={testID}
+      onClick={() => onPress()}
+      {...styled(base.view, style)}>
+      {children}
+    </button>
+  );
+}
+
+export function PlainText({style, children}: WordsProps): ReactElement {
   return (
     <div dir="auto" {...styled(base.text, style)}>
       {children}
@@ -33,8 +50,16 @@ export function PlainText({style, children}: Words): ReactElement {
   );
 }
 
-export function PlainSpan({style, children}: Words): ReactElement {
+export function PlainSpan({style, children}: WordsProps): ReactElement {
   return <span {...styled(style)}>{children}</span>;
+}
+
+export function Sealed({children}: PropsWithChildren): ReactElement {
+  return (
+    <div {...styled(base.view, StyleSheet.absoluteFill, {contain: 'strict'})}>
+      {children}
+    </div>
+  );
 }
 
 const browserText = {

@@ -3,6 +3,7 @@ import {readQuery} from '@reception/core/directory/query';
 import {Announcement} from 'components/Announcement';
 import {Card} from 'components/Card';
 import {leastRowHeight} from 'components/ListRow';
+import {Sealed} from 'components/plain';
 import {useScale} from 'components/scale';
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -53,29 +54,31 @@ export function HostList({
             : t('search.found', {count: matches.people.length}))
         }
       />
-      <Card flush style={styles.card}>
-        {matches?.people.length ? (
-          <Typed value={readings}>
-            <ScrollingHosts
-              key={listKey}
-              people={matches.people}
-              screenful={Math.ceil(height / rowHeight)}
-              rowHeight={rowHeight}
-              hasScrolled={hasScrolled}
-              onScroll={() => setView({...view, query, hasScrolled: true})}
-              onEndReached={() =>
-                matches.more && setView({...view, limit: limit * 2})
-              }
-              onPick={onPick}
+      <Sealed>
+        <Card flush style={styles.card}>
+          {matches?.people.length ? (
+            <Typed value={readings}>
+              <ScrollingHosts
+                key={listKey}
+                people={matches.people}
+                screenful={Math.ceil(height / rowHeight)}
+                rowHeight={rowHeight}
+                hasScrolled={hasScrolled}
+                onScroll={() => setView({...view, query, hasScrolled: true})}
+                onEndReached={() =>
+                  matches.more && setView({...view, limit: limit * 2})
+                }
+                onPick={onPick}
+              />
+            </Typed>
+          ) : (
+            <NoHosts
+              hasSearched={matches !== null && readings.length > 0}
+              onContactReception={onContactReception}
             />
-          </Typed>
-        ) : (
-          <NoHosts
-            hasSearched={matches !== null && readings.length > 0}
-            onContactReception={onContactReception}
-          />
-        )}
-      </Card>
+          )}
+        </Card>
+      </Sealed>
     </View>
   );
 }

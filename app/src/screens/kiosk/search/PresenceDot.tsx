@@ -1,7 +1,7 @@
+import {PlainView} from 'components/plain';
 import {scaledStyles} from 'components/scale';
 import {runningLineHeight} from 'components/Text';
 import {memo, type ReactElement} from 'react';
-import {View} from 'react-native';
 import {useLabels} from 'services/i18n';
 import {theme} from 'theme/theme';
 
@@ -11,7 +11,7 @@ const SIDE = theme.space(3.5);
 export const PresenceDot = memo(function Dot(): ReactElement {
   const label = useLabels();
   return (
-    <View
+    <PlainView
       testID="staff-in"
       accessible
       role="img"

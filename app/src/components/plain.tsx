@@ -1,0 +1,32 @@
+// The parts of a list's rows, with only the props that rows need.
+import type {ComponentType, PropsWithChildren, ReactElement} from 'react';
+import {Pressable, StyleSheet, Text, View} from 'react-native';
+import {fills} from 'theme/sheets';
+import type {BoxProps, PressProps, WordsProps} from './plainProps';
+
+export const PlainView: ComponentType<BoxProps> = View;
+
+export const PlainText: ComponentType<WordsProps> = Text;
+
+/** Goes inside a text. */
+export const PlainSpan = PlainText;
+
+export function PlainButton({
+  style,
+  onPress,
+  ...rest
+}: PressProps): ReactElement {
+  return (
+    <Pressable
+      {...rest}
+      role="button"
+      onPress={() => onPress()}
+      style={({pressed}) => [style, pressed && fills.line]}
+    />
+  );
+}
+
+/** Fills its parent, and what changes inside it lays out nothing around it. */
+export function Sealed({children}: PropsWithChildren): ReactElement {
+  return <View style={StyleSheet.absoluteFill}>{children}</View>;
+}

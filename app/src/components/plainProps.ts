@@ -1,0 +1,10 @@
+import type {TextProps, ViewProps} from 'react-native';
+
+type Basics = Pick<ViewProps, 'style' | 'children' | 'testID'>;
+
+export type BoxProps = Basics &
+  Pick<ViewProps, 'accessible' | 'role' | 'aria-hidden' | 'aria-label'>;
+
+export type PressProps = Basics & {onPress: () => void};
+
+export type WordsProps = Pick<TextProps, 'style' | 'children'>;
