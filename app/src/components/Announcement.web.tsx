@@ -1,21 +1,18 @@
-import type {ReactElement} from 'react';
-import {StyleSheet, Text} from 'react-native';
+import type {CSSProperties, ReactElement} from 'react';
+
+const UNSEEN: CSSProperties = {
+  position: 'absolute',
+  width: 1,
+  height: 1,
+  opacity: 0,
+  contain: 'strict',
+};
 
 /** A browser reads out only changes, so keep this mounted while there is nothing to say. */
 export function Announcement({text}: {text: string | null}): ReactElement {
   return (
-    <Text role="status" aria-live="polite" style={styles.unseen}>
+    <div role="status" aria-live="polite" style={UNSEEN}>
       {text}
-    </Text>
+    </div>
   );
 }
-
-const styles = StyleSheet.create({
-  unseen: {
-    position: 'absolute',
-    width: 1,
-    height: 1,
-    overflow: 'hidden',
-    opacity: 0,
-  },
-});

@@ -1,13 +1,12 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
 import {memo, type ReactElement} from 'react';
-import {theme, type Color} from 'theme/theme';
+import {inks, sheetFor} from 'theme/sheets';
+import type {Color} from 'theme/theme';
+import {PlainGlyph} from './plain';
+import type {GlyphProps} from './plainProps';
 import {useScale} from './scale';
 
 /** Write a name as one string literal: the web build ships the icons that it finds in the source. */
-export type IconName = MaterialDesignIconsIconName;
+export type IconName = GlyphProps['name'];
 
 interface Props {
   name: IconName;
@@ -21,14 +20,15 @@ export const Icon = memo(function Glyph({
   color = 'muted',
 }: Props): ReactElement {
   const scale = useScale();
-  const side = size ?? scale.icon;
   return (
-    <MaterialDesignIcons
+    <PlainGlyph
       aria-hidden
       name={name}
-      size={side}
-      color={theme.colors[color]}
-      style={{width: side, height: side, lineHeight: side}}
+      style={[sized(size ?? scale.icon).glyph, inks[color]]}
     />
   );
 });
+
+const sized = sheetFor((side: number) => ({
+  glyph: {width: side, height: side, fontSize: side, lineHeight: side},
+}));

@@ -1,12 +1,24 @@
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {memo, type ReactElement} from 'react';
+import {useLabels} from 'services/i18n';
 import {IconButton} from './IconButton';
 import {TextBox, type TextBoxProps} from './TextBox';
 
 const MAX_QUERY_LENGTH = 100;
 
+const ClearButton = memo(function Clear({
+  onChange,
+}: Pick<TextBoxProps, 'onChange'>): ReactElement {
+  const label = useLabels();
+  return (
+    <IconButton
+      icon="close"
+      label={label('common.clear')}
+      onPress={() => onChange('')}
+    />
+  );
+});
+
 export function SearchField(props: TextBoxProps): ReactElement {
-  const {t} = useTranslation();
   const {label, value, onChange} = props;
   return (
     <TextBox
@@ -16,15 +28,7 @@ export function SearchField(props: TextBoxProps): ReactElement {
       autoCapitalize="none"
       autoCorrect={false}
       maxLength={MAX_QUERY_LENGTH}
-      trailing={
-        value ? (
-          <IconButton
-            icon="close"
-            label={t('common.clear')}
-            onPress={() => onChange('')}
-          />
-        ) : null
-      }
+      trailing={value ? <ClearButton onChange={onChange} /> : null}
       {...props}
     />
   );

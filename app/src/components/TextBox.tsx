@@ -5,10 +5,11 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {TextInput, type TextInputProps} from 'react-native';
 import {theme} from 'theme/theme';
 import {Icon, type IconName} from './Icon';
-import {useIsKiosk, useScale} from './scale';
+import {PlainView} from './plain';
+import {scaledStyles, useIsKiosk} from './scale';
 import {useInputBox} from './useInputBox';
 
 export type TextInputHandle = ComponentRef<typeof TextInput>;
@@ -50,9 +51,9 @@ export function TextBox({
   ...rest
 }: TextBoxProps): ReactElement {
   const [focused, setFocused] = useState(false);
-  const {font, target} = useScale();
+  const styles = useStyles();
   return (
-    <View style={useInputBox({focused, invalid})}>
+    <PlainView style={useInputBox({focused, invalid})}>
       {icon && <Icon name={icon} />}
       <TextInput
         placeholderTextColor={theme.colors.muted}
@@ -72,25 +73,22 @@ export function TextBox({
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[
-          styles.input,
-          {fontSize: font.body, minHeight: target},
-          rest.multiline && styles.multiline,
-          style,
-        ]}
+        style={[styles.input, rest.multiline && styles.multiline, style]}
       />
       {trailing}
-    </View>
+    </PlainView>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = scaledStyles(({font, target}) => ({
   input: {
     flex: 1,
     minWidth: 0,
+    minHeight: target,
     padding: 0,
     paddingRight: theme.space(2),
+    fontSize: font.body,
     color: theme.colors.text,
   },
   multiline: {paddingVertical: theme.space(3), textAlignVertical: 'top'},
-});
+}));

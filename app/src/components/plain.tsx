@@ -1,8 +1,9 @@
 // The parts of a list's rows, with only the props that rows need.
+import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
 import type {ComponentType, PropsWithChildren, ReactElement} from 'react';
 import {Pressable, StyleSheet, Text, View} from 'react-native';
 import {fills} from 'theme/sheets';
-import type {BoxProps, PressProps, WordsProps} from './plainProps';
+import type {BoxProps, GlyphProps, PressProps, WordsProps} from './plainProps';
 
 export const PlainView: ComponentType<BoxProps> = View;
 
@@ -10,6 +11,8 @@ export const PlainText: ComponentType<WordsProps> = Text;
 
 /** Goes inside a text. */
 export const PlainSpan = PlainText;
+
+export const PlainGlyph: ComponentType<GlyphProps> = MaterialDesignIcons;
 
 export function PlainButton({
   style,

@@ -1,17 +1,22 @@
 // react-native-web gives each view hooks and a paint layer of its own. Without them a screen of rows is drawn much sooner.
+import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import flattenDeep from 'lodash/flattenDeep';
 import type {CSSProperties, PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import type {BoxProps, PressProps, WordsProps} from './plainProps';
+import type {BoxProps, GlyphProps, PressProps, WordsProps} from './plainProps';
 
 // In a browser, StyleSheet is also the function that turns styles into classes.
 const resolve = StyleSheet as unknown as (
   styles: unknown[],
 ) => [string, CSSProperties | undefined];
 
-function styled(...styles: unknown[]) {
+const attributesFor = weakMapMemoize((...styles: unknown[]) => {
   const [className, style] = resolve(styles);
   return {className, style};
-}
+});
+
+const styled = (...styles: unknown[]) => attributesFor(...flattenDeep(styles));
 
 export function PlainView({
   style,
@@ -54,9 +59,17 @@ export function PlainSpan({style, children}: WordsProps): ReactElement {
   return <span {...styled(style)}>{children}</span>;
 }
 
+export function PlainGlyph({name, style, ...rest}: GlyphProps): ReactElement {
+  return (
+    <div {...rest} {...styled(base.glyph, style)}>
+      {String.fromCodePoint(glyphs[name])}
+    </div>
+  );
+}
+
 export function Sealed({children}: PropsWithChildren): ReactElement {
   return (
-    <div {...styled(base.view, StyleSheet.absoluteFill, {contain: 'strict'})}>
+    <div {...styled(base.view, StyleSheet.absoluteFill, base.sealed)}>
       {children}
     </div>
   );
@@ -77,4 +90,6 @@ const base = StyleSheet.create({
     boxSizing: 'border-box',
   },
   text: {fontFamily: 'System', ...browserText},
+  glyph: {fontFamily: 'MaterialDesignIcons', userSelect: 'none'},
+  sealed: {contain: 'strict'} as object,
 });

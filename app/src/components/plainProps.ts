@@ -1,3 +1,4 @@
+import type {MaterialDesignIconsIconName} from '@react-native-vector-icons/material-design-icons/static';
 import type {TextProps, ViewProps} from 'react-native';
 
 type Basics = Pick<ViewProps, 'style' | 'children' | 'testID'>;
@@ -8,3 +9,7 @@ export type BoxProps = Basics &
 export type PressProps = Basics & {onPress: () => void};
 
 export type WordsProps = Pick<TextProps, 'style' | 'children'>;
+
+export type GlyphProps = Pick<TextProps, 'style' | 'aria-hidden'> & {
+  name: MaterialDesignIconsIconName;
+};

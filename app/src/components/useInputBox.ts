@@ -1,6 +1,7 @@
-import type {ViewStyle} from 'react-native';
-import {theme} from 'theme/theme';
-import {useScale} from './scale';
+import type {StyleProp, ViewStyle} from 'react-native';
+import {sheetFor} from 'theme/sheets';
+import {theme, type Color} from 'theme/theme';
+import {scaledStyles} from './scale';
 
 interface State {
   focused?: boolean;
@@ -8,11 +9,19 @@ interface State {
 }
 
 /** The outlined box that every kind of input sits in. */
-export function useInputBox({focused, invalid}: State): ViewStyle {
-  const {target, radius} = useScale();
+export function useInputBox({focused, invalid}: State): StyleProp<ViewStyle> {
   const calm = focused ? 'brand' : 'outline';
-  const edge = theme.colors[invalid ? 'danger' : calm];
-  return {
+  const {edge, ring} = edged(invalid ? 'danger' : calm);
+  return [useStyles().box, edge, focused && ring];
+}
+
+const edged = sheetFor((color: Color) => ({
+  edge: {borderColor: theme.colors[color]},
+  ring: {boxShadow: `0 0 0 1px ${theme.colors[color]}`},
+}));
+
+const useStyles = scaledStyles(({target, radius}) => ({
+  box: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: target / 6,
@@ -20,8 +29,6 @@ export function useInputBox({focused, invalid}: State): ViewStyle {
     paddingLeft: target / 4,
     borderWidth: 1,
     borderRadius: radius,
-    borderColor: edge,
     backgroundColor: theme.colors.card,
-    boxShadow: focused ? `0 0 0 1px ${edge}` : undefined,
-  };
-}
+  },
+}));

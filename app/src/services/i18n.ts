@@ -56,11 +56,11 @@ export function useLanguage(): Language {
   return useSyncExternalStore(watchLanguage, () => i18n.language as Language);
 }
 
-const labelsIn = memoize((lng: Language) =>
+export const labelsIn = memoize((lng: Language) =>
   memoize((key: ParseKeys): string => i18n.t(key, {lng})),
 );
 
-/** Strings without values, for the rows that each keystroke draws: `useTranslation` is slow to mount. */
+/** Strings without values, for what each keystroke draws: `useTranslation` is slow. */
 export function useLabels(): (key: ParseKeys) => string {
   return labelsIn(useLanguage());
 }

@@ -15,6 +15,12 @@ const runTogether = (text: string): string[] =>
 const startsAny = (texts: string[], word: string): boolean =>
   texts.some((text) => text.startsWith(word));
 
+/** Spares most words their folding: a letter of a–z stays first in every spelling. */
+function mayStart(text: string, words: string[]): boolean {
+  const initial = /^[a-z]/i.exec(text)?.[0].toLowerCase();
+  return !initial || startsAny(words, initial);
+}
+
 /** How much of the text the word covers, in whole characters. */
 function coveredBy(word: string, text: string): number {
   let covered = '';
@@ -40,6 +46,9 @@ export function markMatches(text: string, readings: Reading[]): TextPart[] {
   };
   for (const {index: start} of text.matchAll(WORD)) {
     const rest = text.slice(start);
+    if (!mayStart(rest, words)) {
+      continue;
+    }
     const terms = runTogether(rest);
     const lengths = words
       .filter((typed) => startsAny(terms, typed))

@@ -1,4 +1,5 @@
-import {type ReactElement, useCallback} from 'react';
+import throttle from 'lodash/throttle';
+import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LoadingScreen} from 'screens/LoadingScreen';
 import {useKeepAwake} from 'services/keepAwake';
@@ -14,6 +15,9 @@ import {ActivityWatcher} from './components/ActivityWatcher';
 import {KioskNavigator} from './navigators/KioskNavigator';
 import {NightScreen} from './NightScreen';
 
+/** A key or a tap raises several events, and each action wakes the sagas. */
+const ONE_USE_MS = 100;
+
 export function KioskMode(): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
@@ -21,7 +25,10 @@ export function KioskMode(): ReactElement {
   const isDark = useAppSelector(selectIsDark);
   const visitorNumber = useAppSelector(selectVisitorNumber);
   const visitId = useAppSelector(selectCurrentVisitId);
-  const noteUse = useCallback(() => void dispatch(used()), [dispatch]);
+  const noteUse = useMemo(
+    () => throttle(() => void dispatch(used()), ONE_USE_MS, {trailing: false}),
+    [dispatch],
+  );
   useKeepAwake();
 
   if (!hasConfig) {

@@ -1,20 +1,21 @@
 import {Stack} from 'components/Stack';
 import {usePageColumn} from 'components/usePageColumn';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {HostList, type HostListProps} from '../search/HostList';
+import {HostList} from '../search/HostList';
+import type {HostChoices} from '../search/HostResults';
+import {HostSearch} from '../search/HostSearch';
 import {HostSearchField} from '../search/HostSearchField';
 import {KioskPage} from './KioskPage';
 
-type PickerProps = Omit<HostListProps, 'query'>;
-
-function Picker(list: PickerProps): ReactElement {
-  const [query, setQuery] = useState('');
+function Picker(choices: HostChoices): ReactElement {
   return (
-    <Stack style={[usePageColumn(), styles.fill]}>
-      <HostSearchField autoFocus value={query} onChange={setQuery} />
-      <HostList query={query} {...list} />
-    </Stack>
+    <HostSearch>
+      <Stack style={[usePageColumn(), styles.fill]}>
+        <HostSearchField autoFocus />
+        <HostList {...choices} />
+      </Stack>
+    </HostSearch>
   );
 }
 
@@ -22,7 +23,7 @@ function Picker(list: PickerProps): ReactElement {
 export function HostPickerPage({
   title,
   ...picker
-}: PickerProps & {title: string}): ReactElement {
+}: HostChoices & {title: string}): ReactElement {
   return (
     <KioskPage title={title} scroll={false}>
       <Picker {...picker} />

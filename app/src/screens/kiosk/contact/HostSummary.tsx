@@ -5,7 +5,7 @@ import {Card} from 'components/Card';
 import {ListRow} from 'components/ListRow';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {HostRow} from '../search/HostRow';
+import {ChosenHost} from '../search/HostRow';
 
 /** Who the notice is for: a person, or else reception. */
 export function HostSummary({person}: {person?: DirectoryEntry}): ReactElement {
@@ -14,7 +14,7 @@ export function HostSummary({person}: {person?: DirectoryEntry}): ReactElement {
     <>
       <Card flush>
         {person ? (
-          <HostRow host={person} />
+          <ChosenHost host={person} />
         ) : (
           <ListRow
             avatar={{name: '', icon: 'room-service-outline'}}

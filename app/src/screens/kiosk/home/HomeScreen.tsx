@@ -14,11 +14,13 @@ import {selectBrand} from 'store/kiosk/selectors';
 import {theme} from 'theme/theme';
 import {OfflineBanner} from '../components/OfflineBanner';
 import {useKioskNavigation} from '../navigators/routes';
+import {HostList} from '../search/HostList';
+import {HostSearch} from '../search/HostSearch';
+import {HostSearchField} from '../search/HostSearchField';
 import {useBackButton} from '../useBackButton';
 import {useIsRoomy} from '../useIsRoomy';
 import {BrandGreeting} from './BrandGreeting';
 import {LanguageRow} from './LanguageRow';
-import {LobbyField, LobbyResults, LobbySearch} from './LobbySearch';
 import {Shortcuts} from './Shortcuts';
 
 /** The field stays mounted as the results take the greeting's place, so no key is lost. */
@@ -42,7 +44,7 @@ function Lobby(): ReactElement {
   useBackButton(close);
 
   return (
-    <LobbySearch isOpen={searching}>
+    <HostSearch isOpen={searching}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={searching && styles.fitted}
@@ -66,8 +68,8 @@ function Lobby(): ReactElement {
               </View>
             )}
             <View style={styles.fill}>
-              <LobbyField
-                onOpen={() => setSearching(true)}
+              <HostSearchField
+                onUse={() => setSearching(true)}
                 style={isWide && styles.largeField}
               />
             </View>
@@ -78,7 +80,7 @@ function Lobby(): ReactElement {
       </ScrollView>
       {searching ? (
         <View style={StyleSheet.flatten([column, styles.results])}>
-          <LobbyResults
+          <HostList
             onPick={pick}
             onContactReception={() => navigate('Confirm', {hostId: null})}
           />
@@ -93,7 +95,7 @@ function Lobby(): ReactElement {
           />
         </View>
       )}
-    </LobbySearch>
+    </HostSearch>
   );
 }
 

@@ -16,7 +16,7 @@ import {issueTicket} from 'store/parking/issue';
 import {useRequest} from 'store/requests';
 import {KioskPage} from '../components/KioskPage';
 import type {KioskRoutes} from '../navigators/routes';
-import {HostRow} from '../search/HostRow';
+import {ChosenHost} from '../search/HostRow';
 import {PlateField} from './PlateField';
 
 export function ParkingScreen({
@@ -127,7 +127,7 @@ export function ParkingScreen({
       </Card>
       {host && (
         <Card flush title={t('parking.kiosk.visiting')}>
-          <HostRow
+          <ChosenHost
             host={host}
             trailing={
               <Button

@@ -1,27 +1,28 @@
 import type {DirectoryEntry} from '@reception/core/api/directory';
 import {fullName} from '@reception/core/text/names';
 import {ListRow} from 'components/ListRow';
-import {memo, type ReactNode} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {MarkedText} from './MarkedText';
 import {PresenceDot} from './PresenceDot';
-import {useHostLabels} from './useHostLabels';
+import {type HostLabeller, useHostLabeller} from './hostLabels';
 import {absoluteUrl} from 'services/server';
 import {useCurrentStatus} from 'store/directory/hooks';
 
 interface Props {
   host: DirectoryEntry;
-  /** Without it, the row only shows a host who was chosen. */
+  labelsOf: HostLabeller;
   onPick?: (host: DirectoryEntry) => void;
   trailing?: ReactNode;
 }
 
 export const HostRow = memo(function Row({
   host: stored,
+  labelsOf,
   onPick,
   trailing,
 }: Props) {
   const host = useCurrentStatus(stored);
-  const {status, until, subCompany} = useHostLabels(host);
+  const {presence, status, until, subCompany} = labelsOf(host);
   const {firstName, lastName, department} = host;
   const name = fullName(host);
   return (
@@ -29,7 +30,7 @@ export const HostRow = memo(function Row({
       testID={onPick && 'staff-row'}
       title={name}
       avatar={{name, photoUrl: absoluteUrl(host.photoUrl)}}
-      beforeTitle={host.isIn && <PresenceDot />}
+      beforeTitle={presence && <PresenceDot label={presence} />}
       titleContent={
         <>
           <MarkedText text={firstName} /> <MarkedText text={lastName} />
@@ -51,3 +52,9 @@ export const HostRow = memo(function Row({
     />
   );
 });
+
+export function ChosenHost(
+  props: Pick<Props, 'host' | 'trailing'>,
+): ReactElement {
+  return <HostRow {...props} labelsOf={useHostLabeller()} />;
+}

@@ -1,67 +1,101 @@
 import type {DirectoryEntry} from '@reception/core/api/directory';
-import {type ReactElement, useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
-import {FlatList, View} from 'react-native';
+import {leastRowHeight} from 'components/ListRow';
+import {PlainView} from 'components/plain';
+import {useScale} from 'components/scale';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useState,
+} from 'react';
+import {FlatList} from 'react-native';
+import {useLabels} from 'services/i18n';
+import {useHostLabeller} from './hostLabels';
 import {HostRow} from './HostRow';
 
 const NOBODY: DirectoryEntry[] = [];
 const byPlace = (_: DirectoryEntry, index: number): string => String(index);
 
+const InSight = createContext<ReactNode>(null);
+const Header = (): ReactNode => useContext(InSight);
+
 interface Props {
+  query: string;
   people: DirectoryEntry[];
   /** How many rows it takes to fill the list's space. */
   screenful: number;
-  rowHeight: number;
-  hasScrolled: boolean;
-  onScroll: () => void;
   onEndReached: () => void;
   onPick: (host: DirectoryEntry) => void;
 }
 
 /**
- * The rows in sight are the list's header, which it neither measures one by one nor adds to after each key.
+ * The rows in sight reach the list's header by a context, so a key redraws them and not the list.
  * Keyed by place, they are refilled and not made anew. The others are a blank until someone scrolls.
  */
 export function ScrollingHosts({
+  query,
   people,
   screenful,
-  rowHeight,
-  hasScrolled,
-  onScroll,
   onEndReached,
   onPick,
 }: Props): ReactElement {
-  const {t} = useTranslation();
+  const label = useLabels();
+  const labelsOf = useHostLabeller();
+  const rowHeight = leastRowHeight(useScale());
+  const [view, setView] = useState({query, hasScrolled: false, listKey: 0});
+  const {hasScrolled, listKey} = view;
+  if (view.query !== query) {
+    // A new list starts at the best match, and forgets the old rows' heights.
+    setView({
+      query,
+      hasScrolled: false,
+      listKey: listKey + Number(hasScrolled),
+    });
+  }
+  const noteScroll = useCallback(
+    () => setView((before) => ({...before, hasScrolled: true})),
+    [],
+  );
   const renderItem = useCallback(
-    ({item}: {item: DirectoryEntry}) => <HostRow host={item} onPick={onPick} />,
-    [onPick],
+    ({item}: {item: DirectoryEntry}) => (
+      <HostRow host={item} labelsOf={labelsOf} onPick={onPick} />
+    ),
+    [labelsOf, onPick],
   );
   const others = people.slice(screenful);
+  const blankRows = hasScrolled ? 0 : Math.min(others.length, screenful);
   return (
-    <FlatList
-      aria-label={t('search.results')}
-      role="group"
-      ListHeaderComponent={
+    <InSight
+      value={
         <>
           {people.slice(0, screenful).map((host, place) => (
-            <HostRow key={place} host={host} onPick={onPick} />
+            <HostRow
+              key={place}
+              host={host}
+              labelsOf={labelsOf}
+              onPick={onPick}
+            />
           ))}
+          <PlainView style={{height: blankRows * rowHeight}} />
         </>
-      }
-      data={hasScrolled ? others : NOBODY}
-      ListEmptyComponent={
-        <View
-          style={{height: Math.min(others.length, screenful) * rowHeight}}
-        />
-      }
-      keyExtractor={byPlace}
-      renderItem={renderItem}
-      initialNumToRender={screenful}
-      windowSize={5}
-      onScroll={hasScrolled ? undefined : onScroll}
-      onEndReached={hasScrolled ? onEndReached : undefined}
-      onEndReachedThreshold={2}
-      keyboardShouldPersistTaps="handled"
-    />
+      }>
+      <FlatList
+        key={listKey}
+        aria-label={label('search.results')}
+        role="group"
+        ListHeaderComponent={Header}
+        data={hasScrolled ? others : NOBODY}
+        keyExtractor={byPlace}
+        renderItem={renderItem}
+        initialNumToRender={screenful}
+        windowSize={5}
+        onScroll={hasScrolled ? undefined : noteScroll}
+        onEndReached={hasScrolled ? onEndReached : undefined}
+        onEndReachedThreshold={2}
+        keyboardShouldPersistTaps="handled"
+      />
+    </InSight>
   );
 }
