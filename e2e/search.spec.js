@@ -12,19 +12,21 @@ import {expect, PHONE, test} from './support/test.js';
 const NO_MATCH = 'We could not find that name';
 const SARA = {firstName: 'Sara', lastName: 'Lind'};
 
+async function uploadPhoto(office, background = 'teal') {
+  const picture = await sharp({
+    create: {width: 64, height: 64, channels: 3, background},
+  })
+    .png()
+    .toBuffer();
+  const {url} = await office.admin.post('/images?kind=photo', picture);
+  return url;
+}
+
 test('check 2: hidden Sara Lind is shown for "Sara" and not for "Sar"', async ({
   office,
   openKiosk,
 }) => {
-  const picture = await sharp({
-    create: {width: 64, height: 64, channels: 3, background: 'teal'},
-  })
-    .png()
-    .toBuffer();
-  const {url: photoUrl} = await office.admin.post(
-    '/images?kind=photo',
-    picture,
-  );
+  const photoUrl = await uploadPhoto(office);
   await office.addStaff({...SARA, hidden: true, photoUrl});
   await office.addStaff();
   const kiosk = await openKiosk(office);
@@ -49,6 +51,29 @@ test('check 2: hidden Sara Lind is shown for "Sara" and not for "Sar"', async ({
   await type(kiosk, 'Sara');
   await expectRows(kiosk, ['Sara Lind']);
   await expect(rowsOf(kiosk).locator(`img[src$="${photoUrl}"]`)).toBeAttached();
+});
+
+test('a photo that cannot be loaded leaves the initials, and the next person in that row gets theirs', async ({
+  office,
+  openKiosk,
+}) => {
+  const lost = await uploadPhoto(office, 'red');
+  const kept = await uploadPhoto(office);
+  await office.addStaff({photoUrl: lost});
+  await office.addStaff({...SARA, photoUrl: kept});
+  const kiosk = await openKiosk(office);
+  await kiosk.context().route(`**${lost}`, (route) => route.abort());
+  const photo = rowsOf(kiosk).locator('img');
+
+  await type(kiosk, 'anna');
+  await expect(photo).toHaveAttribute('src', new RegExp(`${lost}$`));
+  await expect(photo).toBeHidden();
+  await expect(rowsOf(kiosk).getByText('AB', {exact: true})).toBeVisible();
+
+  await kiosk.getByTestId('staff-search').fill('sara');
+  await expect(photo).toHaveAttribute('src', new RegExp(`${kept}$`));
+  await expect(photo).toHaveJSProperty('complete', true);
+  await expect(photo).toBeVisible();
 });
 
 test('the pickers for groups and parking keep hidden staff hidden too', async ({

@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
-import {Image, StyleSheet} from 'react-native';
+import {sheetFor} from 'theme/sheets';
 import {theme} from 'theme/theme';
 import {Disc} from './Disc';
 import type {IconName} from './Icon';
 import {IconDisc} from './IconDisc';
+import {PlainImage} from './plain';
 import {useScale} from './scale';
 import {Text} from './Text';
 
@@ -35,25 +36,38 @@ export function Avatar({
   if (icon) {
     return <IconDisc name={icon} size={side} />;
   }
-  return (
+  const styles = sized(side);
+  const letters = (
+    <Text
+      plain
+      bold
+      center
+      aria-hidden
+      color="brandDeep"
+      allowFontScaling={false}
+      style={styles.letters}>
+      {initials(name)}
+    </Text>
+  );
+  return photoUrl ? (
     <Disc size={side} color="brandTint">
-      <Text
-        plain
-        bold
-        color="brandDeep"
-        allowFontScaling={false}
-        size={Math.round(side * 0.38)}>
-        {initials(name)}
-      </Text>
-      {photoUrl ? (
-        <Image
-          key={photoUrl}
-          source={{uri: photoUrl}}
-          style={[StyleSheet.absoluteFill, styles.round]}
-        />
-      ) : null}
+      {letters}
+      <PlainImage key={photoUrl} uri={photoUrl} style={styles.photo} />
     </Disc>
+  ) : (
+    letters
   );
 }
 
-const styles = StyleSheet.create({round: {borderRadius: theme.radius.round}});
+const sized = sheetFor((side: number) => {
+  const disc = {width: side, height: side, borderRadius: side / 2};
+  return {
+    letters: {
+      ...disc,
+      fontSize: Math.round(side * 0.38),
+      lineHeight: side,
+      backgroundColor: theme.colors.brandTint,
+    },
+    photo: {...disc, position: 'absolute'},
+  };
+});

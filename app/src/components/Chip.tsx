@@ -1,4 +1,5 @@
 import {memo, type ReactElement} from 'react';
+import type {StyleProp, TextStyle} from 'react-native';
 import {fills} from 'theme/sheets';
 import {theme, TONES, type Tone} from 'theme/theme';
 import {Icon, type IconName} from './Icon';
@@ -18,29 +19,40 @@ export const Chip = memo(function Pill({
   tone = 'neutral',
   icon,
   testID,
-}: ChipProps): ReactElement {
+  style,
+}: ChipProps & {style?: StyleProp<TextStyle>}): ReactElement {
   const {font} = useScale();
   const styles = useStyles();
   const {ink, tint} = TONES[tone];
-  return (
-    <PlainView testID={testID} style={[styles.chip, fills[tint]]}>
-      {icon && <Icon name={icon} size={font.detail + 2} color={ink} />}
-      <Text plain variant="detail" color={ink} style={styles.label}>
-        {label}
-      </Text>
+  const pill = [styles.pill, fills[tint], style];
+  const words = (
+    <Text
+      plain
+      variant="detail"
+      color={ink}
+      testID={icon ? undefined : testID}
+      style={[styles.label, icon ? styles.shrinking : pill]}>
+      {label}
+    </Text>
+  );
+  return icon ? (
+    <PlainView testID={testID} style={[styles.row, pill]}>
+      <Icon name={icon} size={font.detail + 2} color={ink} />
+      {words}
     </PlainView>
+  ) : (
+    words
   );
 });
 
 const useStyles = scaledStyles(({font}) => ({
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.space(1),
+  row: {flexDirection: 'row', alignItems: 'center', gap: theme.space(1)},
+  pill: {
     maxWidth: '100%',
     paddingHorizontal: theme.space(2.5),
     paddingVertical: theme.space(0.75),
     borderRadius: font.detail,
   },
-  label: {flexShrink: 1, fontWeight: '600', fontVariant: ['tabular-nums']},
+  label: {fontWeight: '600', fontVariant: ['tabular-nums']},
+  shrinking: {flexShrink: 1},
 }));

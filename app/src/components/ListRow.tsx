@@ -19,8 +19,7 @@ export const leastRowHeight = ({avatar}: Scale): number => avatar + 2 * INSET;
 export interface ListRowProps {
   title: string;
   /** Shown in place of the plain title, such as a name with its matches marked. */
-  titleContent?: ReactNode;
-  beforeTitle?: ReactNode;
+  heading?: ReactNode;
   avatar?: AvatarProps;
   detail?: ReactNode;
   accent?: string | null;
@@ -40,8 +39,7 @@ function useHasRoomAside(): boolean {
 
 export function ListRow({
   title,
-  titleContent,
-  beforeTitle,
+  heading,
   avatar,
   detail,
   accent,
@@ -54,25 +52,29 @@ export function ListRow({
   const styles = useStyles();
   const mainStyle = [styles.main, trailing ? styles.fill : styles.ruled];
   const hasRoomAside = useHasRoomAside();
-  const badge = chip && 'label' in chip ? <Chip {...chip} /> : chip;
+  const place = hasRoomAside ? styles.aside : styles.under;
+  const badge =
+    chip &&
+    ('label' in chip ? (
+      <Chip {...chip} style={place} />
+    ) : (
+      <PlainView style={place}>{chip}</PlainView>
+    ));
   const content = (
     <>
       {avatar && <Avatar {...avatar} />}
       <PlainView style={styles.fill}>
-        <PlainView style={styles.title}>
-          {beforeTitle}
-          <Text plain bold style={styles.shrinking}>
-            {titleContent ?? title}
+        {heading ?? (
+          <Text plain bold>
+            {title}
           </Text>
-        </PlainView>
+        )}
         {detail ? (
           <Text plain variant="detail" color="muted">
             {detail}
           </Text>
         ) : null}
-        {badge && !hasRoomAside ? (
-          <PlainView style={styles.under}>{badge}</PlainView>
-        ) : null}
+        {hasRoomAside ? null : badge}
         {accent ? (
           <Text plain variant="detail" color="brandDeep">
             {accent}
@@ -82,9 +84,7 @@ export function ListRow({
           <PlainView style={styles.more}>{children}</PlainView>
         ) : null}
       </PlainView>
-      {badge && hasRoomAside ? (
-        <PlainView style={styles.aside}>{badge}</PlainView>
-      ) : null}
+      {hasRoomAside ? badge : null}
       {onPress && !trailing && <Icon name="chevron-right" color="outline" />}
     </>
   );
@@ -125,9 +125,11 @@ const useStyles = scaledStyles(({padding, gap, target}) => ({
   },
   fill: {flex: 1},
   aside: {maxWidth: '40%'},
-  under: {alignItems: 'flex-start', marginVertical: theme.space(1)},
-  title: {flexDirection: 'row', gap: theme.space(2)},
-  shrinking: {flexShrink: 1},
+  under: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginVertical: theme.space(1),
+  },
   more: {marginTop: theme.space(1.5), gap: theme.space(1.5)},
   trailing: {paddingRight: theme.space(2)},
 }));

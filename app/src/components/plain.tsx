@@ -1,9 +1,15 @@
 // The parts of a list's rows, with only the props that rows need.
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
 import type {ComponentType, PropsWithChildren, ReactElement} from 'react';
-import {Pressable, StyleSheet, Text, View} from 'react-native';
+import {Image, Pressable, StyleSheet, Text, View} from 'react-native';
 import {fills} from 'theme/sheets';
-import type {BoxProps, GlyphProps, PressProps, WordsProps} from './plainProps';
+import type {
+  BoxProps,
+  GlyphProps,
+  PictureProps,
+  PressProps,
+  WordsProps,
+} from './plainProps';
 
 export const PlainView: ComponentType<BoxProps> = View;
 
@@ -13,6 +19,11 @@ export const PlainText: ComponentType<WordsProps> = Text;
 export const PlainSpan = PlainText;
 
 export const PlainGlyph: ComponentType<GlyphProps> = MaterialDesignIcons;
+
+/** Decorative. One that cannot be loaded shows nothing. */
+export function PlainImage({uri, style}: PictureProps): ReactElement {
+  return <Image source={{uri}} style={style} />;
+}
 
 export function PlainButton({
   style,

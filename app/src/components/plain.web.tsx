@@ -4,7 +4,13 @@ import {weakMapMemoize} from '@reduxjs/toolkit';
 import flattenDeep from 'lodash/flattenDeep';
 import type {CSSProperties, PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import type {BoxProps, GlyphProps, PressProps, WordsProps} from './plainProps';
+import type {
+  BoxProps,
+  GlyphProps,
+  PictureProps,
+  PressProps,
+  WordsProps,
+} from './plainProps';
 
 // In a browser, StyleSheet is also the function that turns styles into classes.
 const resolve = StyleSheet as unknown as (
@@ -47,9 +53,18 @@ export function PlainButton({
   );
 }
 
-export function PlainText({style, children}: WordsProps): ReactElement {
+export function PlainText({
+  style,
+  testID,
+  children,
+  'aria-hidden': hidden,
+}: WordsProps): ReactElement {
   return (
-    <div dir="auto" {...styled(base.text, style)}>
+    <div
+      dir="auto"
+      aria-hidden={hidden}
+      data-testid={testID}
+      {...styled(base.text, style)}>
       {children}
     </div>
   );
@@ -64,6 +79,20 @@ export function PlainGlyph({name, style, ...rest}: GlyphProps): ReactElement {
     <div {...rest} {...styled(base.glyph, style)}>
       {String.fromCodePoint(glyphs[name])}
     </div>
+  );
+}
+
+export function PlainImage({uri, style}: PictureProps): ReactElement {
+  return (
+    <img
+      alt=""
+      src={uri}
+      draggable={false}
+      onError={({currentTarget}) =>
+        currentTarget.toggleAttribute('hidden', true)
+      }
+      {...styled(base.image, style)}
+    />
   );
 }
 
@@ -89,7 +118,13 @@ const base = StyleSheet.create({
     minWidth: 0,
     boxSizing: 'border-box',
   },
-  text: {fontFamily: 'System', ...browserText},
+  text: {
+    fontFamily: 'System',
+    flexShrink: 0,
+    boxSizing: 'border-box',
+    ...browserText,
+  },
   glyph: {fontFamily: 'MaterialDesignIcons', userSelect: 'none'},
+  image: {objectFit: 'cover'},
   sealed: {contain: 'strict'} as object,
 });

@@ -1,5 +1,5 @@
 import type {MaterialDesignIconsIconName} from '@react-native-vector-icons/material-design-icons/static';
-import type {TextProps, ViewProps} from 'react-native';
+import type {ImageProps, TextProps, ViewProps} from 'react-native';
 
 type Basics = Pick<ViewProps, 'style' | 'children' | 'testID'>;
 
@@ -8,7 +8,12 @@ export type BoxProps = Basics &
 
 export type PressProps = Basics & {onPress: () => void};
 
-export type WordsProps = Pick<TextProps, 'style' | 'children'>;
+export type WordsProps = Pick<
+  TextProps,
+  'style' | 'children' | 'testID' | 'aria-hidden'
+>;
+
+export type PictureProps = Pick<ImageProps, 'style'> & {uri: string};
 
 export type GlyphProps = Pick<TextProps, 'style' | 'aria-hidden'> & {
   name: MaterialDesignIconsIconName;

@@ -3,7 +3,7 @@ import {fullName} from '@reception/core/text/names';
 import {ListRow} from 'components/ListRow';
 import {memo, type ReactElement, type ReactNode} from 'react';
 import {MarkedText} from './MarkedText';
-import {PresenceDot} from './PresenceDot';
+import {HostName} from './HostName';
 import {type HostLabeller, useHostLabeller} from './hostLabels';
 import {absoluteUrl} from 'services/server';
 import {useCurrentStatus} from 'store/directory/hooks';
@@ -23,19 +23,14 @@ export const HostRow = memo(function Row({
 }: Props) {
   const host = useCurrentStatus(stored);
   const {presence, status, until, subCompany} = labelsOf(host);
-  const {firstName, lastName, department} = host;
+  const {department} = host;
   const name = fullName(host);
   return (
     <ListRow
       testID={onPick && 'staff-row'}
       title={name}
       avatar={{name, photoUrl: absoluteUrl(host.photoUrl)}}
-      beforeTitle={presence && <PresenceDot label={presence} />}
-      titleContent={
-        <>
-          <MarkedText text={firstName} /> <MarkedText text={lastName} />
-        </>
-      }
+      heading={<HostName host={host} presence={presence} />}
       detail={
         (department ?? subCompany) && (
           <>
