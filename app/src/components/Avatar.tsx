@@ -1,10 +1,9 @@
 import type {ReactElement} from 'react';
 import {sheetFor} from 'theme/sheets';
 import {theme} from 'theme/theme';
-import {Disc} from './Disc';
 import type {IconName} from './Icon';
 import {IconDisc} from './IconDisc';
-import {PlainImage} from './plain';
+import {PlainImage, PlainView} from './plain';
 import {useScale} from './scale';
 import {Text} from './Text';
 
@@ -50,10 +49,15 @@ export function Avatar({
     </Text>
   );
   return photoUrl ? (
-    <Disc size={side} color="brandTint">
+    <PlainView aria-hidden>
       {letters}
-      <PlainImage key={photoUrl} uri={photoUrl} style={styles.photo} />
-    </Disc>
+      <PlainImage
+        key={photoUrl}
+        testID="photo"
+        uri={photoUrl}
+        style={styles.photo}
+      />
+    </PlainView>
   ) : (
     letters
   );
@@ -68,6 +72,6 @@ const sized = sheetFor((side: number) => {
       lineHeight: side,
       backgroundColor: theme.colors.brandTint,
     },
-    photo: {...disc, position: 'absolute'},
+    photo: {...disc, marginTop: -side},
   };
 });

@@ -21,8 +21,8 @@ export const PlainSpan = PlainText;
 export const PlainGlyph: ComponentType<GlyphProps> = MaterialDesignIcons;
 
 /** Decorative. One that cannot be loaded shows nothing. */
-export function PlainImage({uri, style}: PictureProps): ReactElement {
-  return <Image source={{uri}} style={style} />;
+export function PlainImage({uri, ...rest}: PictureProps): ReactElement {
+  return <Image {...rest} source={{uri}} />;
 }
 
 export function PlainButton({

@@ -82,16 +82,13 @@ export function PlainGlyph({name, style, ...rest}: GlyphProps): ReactElement {
   );
 }
 
-export function PlainImage({uri, style}: PictureProps): ReactElement {
+/** A background is quicker than an `img`, and shows nothing if it cannot be loaded. */
+export function PlainImage({uri, style, testID}: PictureProps): ReactElement {
+  const backgroundImage = `url(${JSON.stringify(uri)})`;
   return (
-    <img
-      alt=""
-      src={uri}
-      draggable={false}
-      onError={({currentTarget}) =>
-        currentTarget.toggleAttribute('hidden', true)
-      }
-      {...styled(base.image, style)}
+    <div
+      data-testid={testID}
+      {...styled(base.image, style, {backgroundImage})}
     />
   );
 }
@@ -125,6 +122,6 @@ const base = StyleSheet.create({
     ...browserText,
   },
   glyph: {fontFamily: 'MaterialDesignIcons', userSelect: 'none'},
-  image: {objectFit: 'cover'},
+  image: {backgroundSize: 'cover', backgroundPosition: 'center'} as object,
   sealed: {contain: 'strict'} as object,
 });

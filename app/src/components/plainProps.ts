@@ -13,7 +13,7 @@ export type WordsProps = Pick<
   'style' | 'children' | 'testID' | 'aria-hidden'
 >;
 
-export type PictureProps = Pick<ImageProps, 'style'> & {uri: string};
+export type PictureProps = Pick<ImageProps, 'style' | 'testID'> & {uri: string};
 
 export type GlyphProps = Pick<TextProps, 'style' | 'aria-hidden'> & {
   name: MaterialDesignIconsIconName;
