@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import type {Reading} from './query';
 import {spellings, tidyGaps, withoutGaps} from './words';
 
@@ -6,36 +7,56 @@ export interface TextPart {
   matched: boolean;
 }
 
-const WORD = /[\p{L}\p{N}\p{M}]+/gu;
-const CHARACTER = /[^]\p{M}*/gu;
-
-const runTogether = (text: string): string[] =>
-  spellings(text).map((spelling) => withoutGaps(tidyGaps(spelling)));
-
-const startsAny = (texts: string[], word: string): boolean =>
-  texts.some((text) => text.startsWith(word));
-
-/** Spares most words their folding: a letter of a–z stays first in every spelling. */
-function mayStart(text: string, words: string[]): boolean {
-  const initial = /^[a-z]/i.exec(text)?.[0].toLowerCase();
-  return !initial || startsAny(words, initial);
+interface Character {
+  length: number;
+  isInWord: boolean;
+  /** Folded, and with an umlaut spelled out. A gap is empty in both. */
+  plain: string;
+  spelledOut: string;
 }
 
-/** How much of the text the word covers, in whole characters. */
-function coveredBy(word: string, text: string): number {
-  let covered = '';
-  for (const character of text.match(CHARACTER) ?? []) {
-    covered += character;
-    if (startsAny(runTogether(covered), word)) {
+const CHARACTER = /[^]\p{M}*/gu;
+const IN_WORD = /^[\p{L}\p{N}\p{M}]/u;
+
+// Folding is slow, and a directory has few different characters.
+const readCharacter = memoize((text: string): Character => {
+  const [plain = '', spelledOut = plain] = spellings(text).map((spelling) =>
+    withoutGaps(tidyGaps(spelling)),
+  );
+  return {length: text.length, isInWord: IN_WORD.test(text), plain, spelledOut};
+});
+
+/** How much of the text the word covers, in whole characters: 0 unless it starts the text. */
+function coveredBy(word: string, characters: Character[]): number {
+  let plain = '';
+  let spelledOut = '';
+  let covered = 0;
+  for (const character of characters) {
+    plain += character.plain;
+    spelledOut += character.spelledOut;
+    covered += character.length;
+    if (plain.startsWith(word) || spelledOut.startsWith(word)) {
+      return covered;
+    }
+    if (!word.startsWith(plain) && !word.startsWith(spelledOut)) {
       break;
     }
   }
-  return covered.length;
+  return 0;
+}
+
+function longestMatch(readings: Reading[], characters: Character[]): number {
+  let longest = 0;
+  for (const {words} of readings) {
+    for (const word of words) {
+      longest = Math.max(longest, coveredBy(word, characters));
+    }
+  }
+  return longest;
 }
 
 /** Cuts a first name, last name or department into the parts that were typed and the rest. */
 export function markMatches(text: string, readings: Reading[]): TextPart[] {
-  const words = readings.flatMap((reading) => reading.words);
   const parts: TextPart[] = [];
   let done = 0;
   const cut = (end: number, matched: boolean): void => {
@@ -44,20 +65,21 @@ export function markMatches(text: string, readings: Reading[]): TextPart[] {
       done = end;
     }
   };
-  for (const {index: start} of text.matchAll(WORD)) {
-    const rest = text.slice(start);
-    if (!mayStart(rest, words)) {
-      continue;
-    }
-    const terms = runTogether(rest);
-    const lengths = words
-      .filter((typed) => startsAny(terms, typed))
-      .map((typed) => coveredBy(typed, rest));
-    if (lengths.length > 0) {
+  const characters = (text.match(CHARACTER) ?? []).map((character) =>
+    readCharacter(character),
+  );
+  let start = 0;
+  characters.forEach(({isInWord, length}, at) => {
+    const covered =
+      isInWord && !characters[at - 1]?.isInWord
+        ? longestMatch(readings, characters.slice(at))
+        : 0;
+    if (covered > 0) {
       cut(start, false);
-      cut(start + Math.max(...lengths), true);
+      cut(start + covered, true);
     }
-  }
+    start += length;
+  });
   cut(text.length, false);
   return parts;
 }
