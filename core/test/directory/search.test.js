@@ -92,6 +92,7 @@ test.each([
   ['Müller', 'muel', '[Mül]ler'],
   ['Mueller', 'mül', '[Muel]ler'],
   ['Mu\u0308ller', 'mu', '[Mu\u0308]ller'],
+  ['Røed', 'rø', '[Rø]ed'],
   ['Groß', 'gros', '[Groß]'],
   ["O'Neil", 'one', "[O'Ne]il"],
   ["O'Neil", 'ne', "O'[Ne]il"],

@@ -6,6 +6,7 @@ import pLimit from 'p-limit';
 import {kioskCaller} from '../access/caller';
 import type {KioskRow} from '../database/tables';
 import {iso} from '../lib/clock';
+import {takeBatch} from '../lib/takeBatch';
 import {readOrganisation} from '../organisation/organisation';
 import {toSubCompany} from '../organisation/subCompanies';
 import type {Services} from '../services';
@@ -75,9 +76,7 @@ export function feedConfig(services: Services): void {
       )
       .forEach(({caller}) => due.add(caller.id));
     while (due.size > 0) {
-      const ids = [...due].slice(0, KIOSKS_PER_TURN);
-      ids.forEach((id) => due.delete(id));
-      await inTurn(sendConfigs, ids);
+      await inTurn(sendConfigs, takeBatch(due, KIOSKS_PER_TURN));
       await setImmediate();
     }
   });

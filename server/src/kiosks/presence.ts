@@ -3,6 +3,7 @@ import {SECOND_MS} from '@reception/core/time/durations';
 import {toFlag} from '../database/columns';
 import type {KioskRow} from '../database/tables';
 import {repeat, type Stop} from '../lib/repeat';
+import {takeBatch} from '../lib/takeBatch';
 import type {Services} from '../services';
 
 const CONFIRM_EVERY_MS = 30 * SECOND_MS;
@@ -28,8 +29,7 @@ export function trackPresence(services: Services): Stop {
       while (changed.size > 0) {
         await delay(GATHER_MS);
         await database.write(async ({db}) => {
-          const ids = [...changed].slice(0, KIOSKS_PER_WRITE);
-          ids.forEach((id) => changed.delete(id));
+          const ids = takeBatch(changed, KIOSKS_PER_WRITE);
           for (const online of [true, false]) {
             const group = ids.filter((id) => hub.kiosks.has(id) === online);
             if (group.length > 0) {
