@@ -154,3 +154,12 @@ test('zbar reads the Wi-Fi code from the screen', async ({
   await expect(kiosk.getByText('No password is needed.')).toBeVisible();
   expect(await scan()).toBe('WIFI:T:nopass;S:Gäst;;');
 });
+
+test('an empty field that has no focus still shows where to type', async ({
+  office,
+  openKiosk,
+}) => {
+  const kiosk = await openKiosk(office);
+  const box = kiosk.getByTestId('staff-search').locator('..');
+  await expect(box).toHaveCSS('border-top-width', '1px');
+});

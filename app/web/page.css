@@ -40,7 +40,6 @@ nav[aria-hidden='true'] {
 /* No more specific than a tag, so that a row's own styles win. */
 button:where([data-plain]) {
   margin: 0;
-  border: 0 solid;
   background: none;
   cursor: pointer;
   touch-action: manipulation;

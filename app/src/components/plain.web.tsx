@@ -109,6 +109,8 @@ const browserText = {
 
 const base = StyleSheet.create({
   view: {
+    borderWidth: 0,
+    borderStyle: 'solid',
     display: 'flex',
     flexDirection: 'column',
     flexShrink: 0,

@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
   },
   roomy: {gap: theme.space(2), paddingVertical: theme.space(6)},
   half: {flexBasis: '40%'},
-  shade: {backgroundColor: theme.colors.veil, opacity: 0.5},
+  // A browser would draw it over the icon, which has no layer of its own.
+  shade: {backgroundColor: theme.colors.veil, opacity: 0.5, zIndex: -1},
 });
