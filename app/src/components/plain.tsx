@@ -1,4 +1,4 @@
-// The parts of a list's rows, with only the props that rows need.
+// The parts that a keystroke redraws, with only the props that they need.
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
 import type {ComponentType, PropsWithChildren, ReactElement} from 'react';
 import {Image, Pressable, StyleSheet, Text, View} from 'react-native';
