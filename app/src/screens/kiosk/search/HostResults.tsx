@@ -1,5 +1,6 @@
 import type {DirectoryEntry} from '@reception/core/api/directory';
 import {readQuery} from '@reception/core/directory/query';
+import type {Matches} from '@reception/core/directory/resultPage';
 import {Announcement} from 'components/Announcement';
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -17,6 +18,20 @@ export interface HostChoices {
   onContactReception: () => void;
 }
 
+function useCountInWords(
+  matches: Matches<DirectoryEntry> | null,
+): string | null {
+  const {t} = useTranslation();
+  const more = matches?.more;
+  const count = matches?.people.length;
+  return useMemo(() => {
+    if (count === undefined) {
+      return null;
+    }
+    return more ? t('search.foundMany') : t('search.found', {count});
+  }, [t, more, count]);
+}
+
 export function HostResults({
   screenful,
   onPick,
@@ -28,21 +43,9 @@ export function HostResults({
   const matches = useHostSearch(query, limit);
   const readings = useMemo(() => readQuery(query), [query]);
 
-  const {t} = useTranslation();
-  const count = matches?.more ? Infinity : matches?.people.length;
-  const found = useMemo(
-    () =>
-      count === Infinity
-        ? t('search.foundMany')
-        : count === undefined
-          ? null
-          : t('search.found', {count}),
-    [t, count],
-  );
-
   return (
     <>
-      <Announcement text={found} />
+      <Announcement text={useCountInWords(matches)} />
       {matches?.people.length ? (
         <Typed value={readings}>
           <ScrollingHosts
