@@ -5,7 +5,7 @@ import {PlainView} from './plain';
 
 type Props = PropsWithChildren<{size: number; color: Color}>;
 
-/** The decorative circle behind an icon or initials. */
+/** The decorative circle behind an icon. */
 export function Disc({size, color, children}: Props): ReactElement {
   return (
     <PlainView aria-hidden style={[sized(size).disc, fills[color]]}>
@@ -16,7 +16,6 @@ export function Disc({size, color, children}: Props): ReactElement {
 
 const sized = sheetFor((size: number) => ({
   disc: {
-    position: 'relative',
     width: size,
     height: size,
     alignItems: 'center',
